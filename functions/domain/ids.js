@@ -1,0 +1,9 @@
+// Composite document ids. `firestore.rules` builds the same strings.
+
+export function getResponseId(shiftId, userId) {
+  return `${shiftId}_${userId}`;
+}
+
+export function getMembershipId(orgId, userId) {
+  return `${orgId}_${userId}`;
+}

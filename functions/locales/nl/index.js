@@ -1,0 +1,3 @@
+import matching from './matching.json' with { type: 'json' };
+
+export const DUTCH_BUNDLES = [matching];

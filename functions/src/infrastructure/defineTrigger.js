@@ -1,0 +1,15 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
+import { FUNCTIONS_REGION } from '../../domain/region.js';
+import { convertSnapshot } from './records.js';
+
+/**
+ * Defines a trigger on the creation of `document`. `handleEvent(context, record, pathParameters)` may run
+ * twice for one document, and out of order.
+ */
+export function defineTrigger({ document, options, handleEvent }) {
+  return (dependencies) =>
+    onDocumentCreated({ document, region: FUNCTIONS_REGION, retry: true, ...options }, (event) =>
+      handleEvent({ ...dependencies, now: dependencies.getNow() }, convertSnapshot(event.data), event.params),
+    );
+}

@@ -1,0 +1,2 @@
+export { matchResponse } from './matchResponse.js';
+export { respondToShifts } from './respondToShifts.js';
