@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useAccount } from '../../hooks/account.js';
+import { TabBar } from './TabBar.js';
+
+const Tabs = createBottomTabNavigator();
+
+function getInitialTabName(account) {
+  return account.role === 'practice_holder' ? 'MyShifts' : 'Search';
+}
+
+export function HomeTabs({ routes }) {
+  const account = useAccount();
+  return (
+    <Tabs.Navigator
+      initialRouteName={getInitialTabName(account)}
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {routes.map(({ name, component, tab }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={tab} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+import { ACCESS } from '../../../functions/domain/access.js';
+import { SearchScreen } from './SearchScreen.js';
+
+export const SEARCH_ROUTES = [
+  { name: 'Search', component: SearchScreen, access: ACCESS.verified, path: 'search', tab: { icon: 'search' } },
+];

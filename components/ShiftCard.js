@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CORNER_RADIUS, SPACE } from '../lib/design/dimensions.js';
+import { SHIFT_TYPE_STYLES } from '../lib/design/shiftStyles.js';
+import { useAppearance } from '../providers/AppearanceProvider.js';
+import { ShiftTypeBadge } from './ShiftBadges.js';
+import { TimeRangeText } from './TimeRangeText.js';
+import { Card, Column, Row, Text } from './ui/index.js';
+
+export function ShiftTypeStripe({ type }) {
+  const { tones } = useAppearance();
+  return <View style={[styles.stripe, { backgroundColor: tones[SHIFT_TYPE_STYLES[type].tone].borderColor }]} />;
+}
+
+/**
+ * The striped card of a shift, series or roster entry. `shift` needs `type`, `start` and `end`. The last line
+ * holds `badges`, then either `trailing` content or an `action` button. Other props go to the `Card`.
+ */
+export function ShiftCard({ shift, title, detail, badges, trailing, action, ...cardProps }) {
+  const [actionWidth, setActionWidth] = useState(0);
+  return (
+    <View>
+      <Card style={styles.card} {...cardProps}>
+        <ShiftTypeStripe type={shift.type} />
+        <Column gap="xs" fills>
+          <Row justify="space-between" align="flex-start">
+            <Text variant="rowTitle">{title}</Text>
+            <TimeRangeText period={shift} variant="strong" />
+          </Row>
+          <Text variant="detail">{detail}</Text>
+          <Row justify="space-between" wraps style={action && { paddingRight: actionWidth }}>
+            <Row wraps style={styles.badges}>
+              <ShiftTypeBadge type={shift.type} />
+              {badges}
+            </Row>
+            {trailing}
+          </Row>
+        </Column>
+      </Card>
+      {/* A sibling of the card, because screen readers cannot reach a button inside a button. */}
+      {action && (
+        <View style={styles.action} onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}>
+          {action}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: SPACE.md },
+  stripe: { width: 4, alignSelf: 'stretch', borderRadius: CORNER_RADIUS.pill },
+  badges: { flexShrink: 1, gap: 6 },
+  action: { position: 'absolute', right: SPACE.md, bottom: SPACE.xs },
+});

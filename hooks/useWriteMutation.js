@@ -1,0 +1,57 @@
+import { hashKey, onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { ReasonError } from '../functions/domain/errors.js';
+import { generateId } from '../lib/api/requests.js';
+import { useServices } from '../providers/ServicesProvider.js';
+
+/**
+ * The mutation behind every write. `write(firebase, { ...input, requestId })` is a `lib/api` function, and
+ * `invalidates` lists the key prefixes of the fetched queries that it changes.
+ *
+ * - It fails at once while offline.
+ * - `mutate` with the input of the request in flight does nothing, so a second tap is harmless.
+ * - `mutate` with the input that just failed reuses its `requestId`, so the server acts on it once.
+ */
+export function useWriteMutation({ write, invalidates = [] }) {
+  const { firebase } = useServices();
+  const queryClient = useQueryClient();
+  const lastRequestRef = useRef(null);
+
+  const mutation = useMutation({
+    mutationFn: ({ input, requestId }) => {
+      if (!onlineManager.isOnline()) {
+        throw new ReasonError('DEVICE_OFFLINE', `Refused requestId=${requestId} while offline`);
+      }
+      return write(firebase, { ...input, requestId });
+    },
+    // A request that timed out may have been applied, so a failure invalidates too.
+    onSettled: (data, error, request) => {
+      request.status = error ? 'error' : 'success';
+      invalidates.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+    },
+  });
+
+  function startRequest(input = {}, callbacks) {
+    const inputHash = hashKey([input]);
+    const previousRequest = lastRequestRef.current?.inputHash === inputHash ? lastRequestRef.current : null;
+    if (previousRequest?.status === 'pending') {
+      return;
+    }
+    const requestId = previousRequest?.status === 'error' ? previousRequest.requestId : generateId(firebase);
+    lastRequestRef.current = { input, inputHash, requestId, status: 'pending' };
+    mutation.mutate(lastRequestRef.current, callbacks);
+  }
+
+  return {
+    mutate: startRequest,
+    reset: mutation.reset,
+    input: mutation.variables?.input,
+    data: mutation.data,
+    error: mutation.error,
+    isPending: mutation.isPending,
+    isSuccess: mutation.isSuccess,
+    /** Unlike `isSuccess`, this is already true inside `onSuccess`. */
+    hasSucceeded: () => lastRequestRef.current?.status === 'success',
+  };
+}
