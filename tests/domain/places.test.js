@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { resolvePlace, suggestPlaces } from '../../functions/domain/places.js';
+
+for (const text of ['3511ab', ' 3511 AB ', '3511', '3511\u00a0AB Utrecht']) {
+  test(`"${text}" resolves to postcode 3511`, () => {
+    assert.equal(resolvePlace(text).postcode, '3511');
+  });
+}
+
+for (const [text, expectedName] of [
+  ['Den Haag', "'s-Gravenhage"],
+  ['den bosch', "'s-Hertogenbosch"],
+  ['s hertogenbosch', "'s-Hertogenbosch"],
+  ['’s-Hertogenbosch', "'s-Hertogenbosch"],
+]) {
+  test(`"${text}" resolves to ${expectedName}`, () => {
+    assert.equal(resolvePlace(text).placeName, expectedName);
+  });
+}
+
+for (const text of ['1234', '35111', 'Laren', '']) {
+  test(`"${text}" does not resolve to one place`, () => {
+    assert.equal(resolvePlace(text), null);
+  });
+}
+
+for (const [placeName, expectedCount] of [
+  ['Laren', 2],
+  ['Bergen', 2],
+  ['Rijswijk', 3],
+  ['Elst', 2],
+]) {
+  test(`${placeName} is suggested without a suffix in ${expectedCount} regions`, () => {
+    const namesakes = suggestPlaces(placeName).filter((place) => place.placeName === placeName);
+    assert.equal(new Set(namesakes.map((place) => place.region)).size, expectedCount);
+  });
+}
+
+test('the largest place with a prefix is suggested first', () => {
+  assert.equal(suggestPlaces('am')[0].placeName, 'Amsterdam');
+});

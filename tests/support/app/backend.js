@@ -1,0 +1,2 @@
+/** Every function of `support/factories.js` and `support/backend.js`, as provided by `environment.cjs`. */
+export const backend = globalThis.testBackend;

@@ -1,0 +1,23 @@
+const ReactNativeEnvironment = require(require('jest-expo/ios/jest-preset.js').testEnvironment);
+
+/** `structuredClone` turns the sandbox's dates and objects into ones that the Admin SDK recognises. */
+function exposeFunctions(moduleExports) {
+  const functionEntries = Object.entries(moduleExports).filter(([, value]) => typeof value === 'function');
+  return Object.fromEntries(
+    functionEntries.map(([name, exportedFunction]) => [
+      name,
+      (...parameters) => exportedFunction(...structuredClone(parameters)),
+    ]),
+  );
+}
+
+/** Loads the factories outside Jest's sandbox, whose React Native module resolution breaks the Admin SDK. */
+module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.testBackend = exposeFunctions({
+      ...(await import('../backend.js')),
+      ...(await import('../factories.js')),
+    });
+  }
+};

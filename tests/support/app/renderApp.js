@@ -1,0 +1,69 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { setLogLevel } from 'firebase/firestore';
+import { Linking } from 'react-native';
+
+import { App } from '../../../app/App.js';
+import { createEmulatorFirebase } from '../../../dev/emulatorFirebase.js';
+import { createFakePush } from '../../../dev/fakePush.js';
+import { TEST_PASSWORD } from '../../../dev/testLogins.js';
+import { signInUser } from '../../../lib/api/session.js';
+import { createAuthPersistence } from '../../../lib/services/authPersistence.js';
+import { backend } from './backend.js';
+import { TestDateTimePicker } from './TestDateTimePicker.js';
+
+// Firestore logs every lost connection, which tests provoke on purpose.
+setLogLevel('silent');
+
+const urlListeners = new Set();
+let firebase = null;
+
+function mockLinking(initialUrl) {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(initialUrl);
+  jest.spyOn(Linking, 'addEventListener').mockImplementation((type, listener) => {
+    urlListeners.add(listener);
+    return { remove: () => urlListeners.delete(listener) };
+  });
+}
+
+/** Ends the running app. What it stored on the phone stays. */
+export async function closeApp() {
+  await cleanupAsync();
+  if (firebase) {
+    await deleteApp(firebase.app);
+    firebase = null;
+  }
+}
+
+/**
+ * Starts the real app on the emulators, closing a running one first, and returns its services. `user` is signed
+ * in on a clean phone; without one, a stored session continues. `path` is a cold-start link.
+ */
+export async function renderApp({ user, path, services: serviceOverrides } = {}) {
+  await closeApp();
+  if (user) {
+    await AsyncStorage.clear();
+  }
+  firebase = createEmulatorFirebase({ profile: 'test', persistence: createAuthPersistence() });
+  if (user) {
+    await signInUser(firebase, { email: user.email, password: TEST_PASSWORD });
+  }
+  const services = {
+    firebase,
+    pushService: createFakePush({ token: backend.generateTestId() }),
+    inputComponents: { DateTimePicker: TestDateTimePicker, SheetTextInput: BottomSheetTextInput },
+    ...serviceOverrides,
+  };
+  mockLinking(path ? `dienstkring://${path}` : null);
+  render(<App services={services} />);
+  return services;
+}
+
+/** Opens a link while the app is running. */
+export function openLink(path) {
+  act(() => urlListeners.forEach((listener) => listener({ url: `dienstkring://${path}` })));
+}
+
+afterEach(closeApp);
