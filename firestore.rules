@@ -217,5 +217,139 @@ service cloud.firestore {
         && (isVerifiedCaller(resource.data.userId) || isMember(resource.data.orgId));
       allow read: if isCoordinator(resource.data.orgId);
     }
+
+    match /organisations/{orgId} {
+      allow read: if isVerified();
+
+      match /private/billing {
+        allow get: if isCoordinator(orgId);
+      }
+    }
+
+    match /invoices/{invoiceId} {
+      allow read: if isVerifiedCaller(resource.data.userId) || isCoordinator(resource.data.orgId);
+    }
+
+    match /reregForms/{formId} {
+      function isOptionalHourCount(value) {
+        return value == null || (value is number && value >= 0 && value <= 8784);
+      }
+
+      function hasValidAnswers(form) {
+        return isOptionalHourCount(form.hoursWorked)
+          && form.answers.keys().hasOnly(['standbyHours', 'trainingHours', 'hasPeerReview', 'remarks', 'isDeclared'])
+          && isOptionalHourCount(form.answers.standbyHours)
+          && isOptionalHourCount(form.answers.trainingHours)
+          && form.answers.hasPeerReview in [true, false, null]
+          && isOptionalText(form.answers.remarks, 1000)
+          && form.answers.isDeclared is bool;
+      }
+
+      function isValidNewForm(form) {
+        return form.keys().hasOnly([
+            'orgId', 'userId', 'userName', 'year', 'hoursWorked', 'answers', 'status', 'reviewRemark', 'submittedAt',
+            'reviewedAt'
+          ])
+          && form.year is int && form.year >= 2000 && form.year <= request.time.year() + 1
+          && formId == form.orgId + '_' + form.userId + '_' + string(form.year)
+          && form.userName == getAccount().name
+          && form.status == 'draft'
+          && [form.reviewRemark, form.submittedAt, form.reviewedAt].hasOnly([null]);
+      }
+
+      function isWrittenByMember(form) {
+        return isCaller(form.userId) && isMember(form.orgId) && hasValidAnswers(form);
+      }
+
+      allow read: if isVerifiedCaller(resource.data.userId)
+        || (resource.data.status in ['submitted', 'approved', 'returned'] && isCoordinator(resource.data.orgId));
+      allow create: if isWrittenByMember(request.resource.data) && isValidNewForm(request.resource.data);
+      allow update: if isWrittenByMember(request.resource.data)
+        && resource.data.status in ['draft', 'returned']
+        && changesOnly(['hoursWorked', 'answers']);
+    }
+
+    match /invites/{code} {
+      allow read: if isVerifiedCaller(resource.data.inviterId);
+    }
+
+    match /documents/{documentId} {
+      allow read: if isUnsuspendedCaller(resource.data.userId);
+      allow update: if isUnsuspendedCaller(resource.data.userId)
+        && changesOnly(['title', 'expiresOn'])
+        && isText(request.resource.data.title, 100)
+        && isOptionalDate(request.resource.data.expiresOn);
+
+      match /versions/{versionId} {
+        allow read: if isUnsuspendedCaller(get(/databases/$(database)/documents/documents/$(documentId)).data.userId);
+      }
+    }
+
+    match /savedFilters/{filterId} {
+      // The id ends in a slot number from 0 to 19, which limits a user to 20 filters.
+      function isOwnSlot() {
+        return isVerifiedCaller(filterId.split('_')[0]) && filterId.matches('[^_]+_1?[0-9]');
+      }
+
+      function isValidFilter(filter) {
+        return filter.keys().hasOnly([
+            'userId', 'nameText', 'placeName', 'lat', 'lon', 'radiusKm', 'dateFrom', 'dateTo', 'types', 'notify',
+            'geohashes', 'usesHomeLocation'
+          ])
+          && isCaller(filter.userId)
+          && isOptionalText(filter.nameText, 100)
+          && isText(filter.placeName, 100)
+          && isCoordinate(filter.lat, filter.lon)
+          && isRadius(filter.radiusKm)
+          && isOptionalDate(filter.dateFrom)
+          && isOptionalDate(filter.dateTo)
+          && filter.types.size() <= 5 && filter.types.hasOnly(getShiftTypes())
+          && filter.notify is bool
+          && filter.usesHomeLocation is bool
+          && isCellList(filter.geohashes);
+      }
+
+      allow read: if isVerifiedCaller(resource.data.userId);
+      allow create, update: if isOwnSlot() && isValidFilter(request.resource.data);
+      allow delete: if isOwnSlot();
+    }
+
+    match /availability/{availabilityId} {
+      function isValidAvailability(day) {
+        return day.keys().hasOnly(['userId', 'date', 'status', 'dayParts'])
+          && isDate(day.date)
+          && availabilityId == day.userId + '_' + day.date
+          && day.status in ['available', 'busy']
+          && day.dayParts.size() <= 3 && day.dayParts.hasOnly(['day', 'evening', 'night']);
+      }
+
+      allow list: if isVerifiedCaller(resource.data.userId);
+      allow get, delete: if isVerifiedCaller(availabilityId.split('_')[0]);
+      allow create, update: if isVerifiedCaller(request.resource.data.userId)
+        && isValidAvailability(request.resource.data);
+    }
+
+    match /chatThreads/{threadId} {
+      allow read: if isVerified() && request.auth.uid in resource.data.memberIds;
+
+      match /messages/{messageId} {
+        // A thread's id is its two members' ids.
+        function isThreadMember() {
+          return isVerified() && request.auth.uid in threadId.split('_');
+        }
+
+        function isValidMessage(message) {
+          return message.keys().hasOnly(['senderId', 'text', 'createdAt'])
+            && isCaller(message.senderId)
+            && isText(message.text, 4000)
+            && message.createdAt == request.time;
+        }
+
+        allow read: if isThreadMember();
+        allow create: if isThreadMember()
+          && exists(/databases/$(database)/documents/chatThreads/$(threadId))
+          && isValidMessage(request.resource.data);
+      }
+    }
   }
 }
