@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDisplayStatus } from '../functions/domain/invoices.js';
+import { FIXED_CELL_FONT_SCALE } from '../lib/design/dimensions.js';
+import { INVOICE_STATUS_STYLES } from '../lib/design/invoiceStyles.js';
+import { joinDetails } from '../lib/format/text.js';
+import { AmountRow, RowCheckbox } from './AmountRow.js';
+import { IconTile, ListCardItem, Text } from './ui/index.js';
+
+/** An invoice in a joined list. `detail` follows its number, and `onToggle(invoiceId)` adds a checkbox. */
+export const InvoiceRow = memo(function InvoiceRow({ invoice, title, detail, isFirst, isLast, isChecked, onToggle }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = getDisplayStatus(invoice);
+  const { icon, tone } = INVOICE_STATUS_STYLES[status];
+  const checkbox = onToggle && (
+    <RowCheckbox
+      label={t('invoicing.select', { name: `${title}, ${invoice.number}` })}
+      isChecked={isChecked}
+      onPress={() => onToggle(invoice.id)}
+    />
+  );
+
+  return (
+    <ListCardItem isFirst={isFirst} isLast={isLast}>
+      <AmountRow
+        leading={!onToggle && <IconTile icon={icon} tone={tone} />}
+        title={title}
+        detail={joinDetails(invoice.number, detail)}
+        cents={invoice.totalCents}
+        caption={
+          <Text variant="label" color={tone} maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}>
+            {t(`invoices.statuses.${status}`)}
+          </Text>
+        }
+        action={checkbox}
+        onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
+      />
+    </ListCardItem>
+  );
+});
