@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { OfferEntriesSheet } from '../../../../components/OfferEntriesSheet.js';
+import { isCoordinatorMembership } from '../../../../functions/domain/organisations.js';
+import { hasEnded } from '../../../../functions/domain/periods.js';
+import { isVacantEntry } from '../../../../functions/domain/rosterPlanning.js';
+import { formatDate } from '../../../../lib/format/dates.js';
+import { formatEntryTitle } from '../../../../lib/format/rosterEntries.js';
+import { joinDetails } from '../../../../lib/format/text.js';
+import { useSheets } from '../../../../providers/SheetProvider.js';
+
+/** Returns `getAction(entry)`: what the member can do with a published entry, as `Button` props, or null. */
+export function useEntryAction({ organisation, membership, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openSheet } = useSheets();
+
+  function createLink(label, routeName, params) {
+    return { label, onPress: () => navigation.navigate(routeName, params) };
+  }
+
+  function openTakeoverSheet(entry) {
+    openSheet(OfferEntriesSheet, {
+      orgId: organisation.id,
+      entries: [entry],
+      overline: joinDetails(formatDate(entry.date), formatEntryTitle(entry)),
+      title: t('roster.actions.offer'),
+      message: t('rosterOffer.takeoverMessage', { name: organisation.name }),
+    });
+  }
+
+  return function getAction(entry) {
+    const isOwn = entry.userId === membership.userId;
+    const isActive = !hasEnded(entry, now);
+    if (isActive && entry.isOffered) {
+      return createLink(t('roster.actions.viewShift'), 'ShiftDetail', { shiftId: entry.shiftId });
+    }
+    if (isActive && isOwn) {
+      return { label: t('roster.actions.offer'), onPress: () => openTakeoverSheet(entry), requiresNetwork: true };
+    }
+    if (isActive && isVacantEntry(entry) && isCoordinatorMembership(membership)) {
+      return createLink(t('roster.actions.assign'), 'RosterEditor', { orgId: organisation.id, date: entry.date });
+    }
+    if (!isOwn && !isVacantEntry(entry)) {
+      return createLink(t('roster.actions.viewColleague'), 'Colleague', { userId: entry.userId });
+    }
+    return null;
+  };
+}

@@ -1,0 +1,37 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListRow } from '../../../components/ui/index.js';
+import { SHIFT_TYPE_STYLES } from '../../../lib/design/shiftStyles.js';
+import { formatDate } from '../../../lib/format/dates.js';
+import { formatEntryTitle } from '../../../lib/format/rosterEntries.js';
+import { joinDetails } from '../../../lib/format/text.js';
+
+const IS_CHECKED_BY_CONTROL = { checked: true, unchecked: false };
+
+/** `control` and `warning` come from `entryStates.js`. `showsDraft` marks a draft among published entries. */
+export const EntryRow = memo(function EntryRow({ entry, control, warning, showsDraft, onPress, onLongPress }) {
+  const { t } = useTranslation();
+  const title = formatEntryTitle(entry);
+  const detail = joinDetails(
+    entry.userName ?? t('roster.nobody'),
+    showsDraft && t('rosterEditor.draft'),
+    entry.isOffered && t('roster.offered'),
+    entry.invoiceId && t('rosterEditor.invoiced'),
+  );
+  const warningLabel = warning && t(`rosterEditor.warnings.${warning}`);
+
+  return (
+    <ListRow
+      {...SHIFT_TYPE_STYLES[entry.type]}
+      title={title}
+      detail={detail}
+      aria-label={joinDetails(formatDate(entry.date), title, detail, warningLabel)}
+      trailing={warning && <Badge tone={warning === 'doubleBooked' ? 'danger' : 'warning'} label={warningLabel} />}
+      isChecked={IS_CHECKED_BY_CONTROL[control]}
+      onPress={() => onPress(entry, control)}
+      onLongPress={() => onLongPress(entry)}
+      requiresNetwork
+    />
+  );
+});

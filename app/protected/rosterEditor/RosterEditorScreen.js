@@ -1,0 +1,146 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyView, QueryView, Screen, ScreenSection, SkeletonRows } from '../../../components/ui/index.js';
+import { getToday } from '../../../functions/domain/amsterdamTime.js';
+import { isValidDate } from '../../../functions/domain/dates.js';
+import {
+  getWeekRange,
+  isVacantEntry,
+  listEntriesInRange,
+  sortEntries,
+} from '../../../functions/domain/rosterPlanning.js';
+import { useBusyEntryIds, useEntriesAroundWeek, useRosterBacklog } from '../../../hooks/rosterEditor.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { AssigneeCard } from './AssigneeCard.js';
+import { BacklogBar, SelectedEntriesBar } from './EditorBars.js';
+import { EditorHeader } from './EditorHeader.js';
+import { EntryList } from './EntryList.js';
+import { createEntryStateGetter } from './entryStates.js';
+import { useEditorMode } from './useEditorMode.js';
+import { WeekChips, WeekNavigation } from './WeekControls.js';
+
+function WeekEmptyView({ isFiltered, onAdd, onShowAll }) {
+  const { t } = useTranslation();
+  if (isFiltered) {
+    return (
+      <EmptyView
+        icon="check"
+        tone="success"
+        title={t('rosterEditor.filledTitle')}
+        message={t('rosterEditor.filledMessage')}
+      >
+        <Button variant="secondary" label={t('rosterEditor.showAll')} onPress={onShowAll} />
+      </EmptyView>
+    );
+  }
+  return (
+    <EmptyView icon="calendar" title={t('rosterEditor.emptyTitle')} message={t('rosterEditor.emptyMessage')}>
+      <Button icon="plus" label={t('rosterEditor.fillWeek')} onPress={onAdd} requiresNetwork />
+    </EmptyView>
+  );
+}
+
+/** Shows the week of the route parameter `date`, by default the current one. */
+export function RosterEditorScreen({ navigation, route }) {
+  const now = useNow();
+  const { orgId } = route.params;
+  const date = isValidDate(route.params.date) ? route.params.date : getToday(now);
+  const week = getWeekRange(date);
+  const [isVacantOnly, setIsVacantOnly] = useState(false);
+  const mode = useEditorMode();
+  const { member, selectedIds } = mode;
+
+  const query = useEntriesAroundWeek(orgId, week);
+  const backlog = useRosterBacklog(orgId, now);
+  const entries = mode.applyQueue(query.data ?? []);
+  const weekEntries = sortEntries(listEntriesInRange(entries, week));
+  const busyQuery = useBusyEntryIds(orgId, member, weekEntries);
+  // The member's own entries pass the filter, so that a row stays in place when it is tapped.
+  const visibleEntries = weekEntries.filter(
+    (entry) => !isVacantOnly || isVacantEntry(entry) || entry.userId === member?.id,
+  );
+  const getState = createEntryStateGetter({
+    entries,
+    weekEntries,
+    selectedIds,
+    member,
+    busyEntryIds: busyQuery.data ?? [],
+    now,
+  });
+
+  const showDate = (nextDate) => navigation.setParams({ date: nextDate });
+  const openNewEntries = () => navigation.navigate('NewRosterEntries', { orgId, date });
+  const selectAll = () => mode.setSelectedIds(visibleEntries.map((entry) => entry.id));
+
+  const header = (
+    <>
+      <EditorHeader week={week} mode={mode} onAdd={openNewEntries} onSelectAll={selectAll} />
+      {!selectedIds && (
+        <WeekNavigation
+          orgId={orgId}
+          week={week}
+          backlog={backlog}
+          onDateChange={showDate}
+          onStartSelection={() => mode.setSelectedIds([])}
+        />
+      )}
+    </>
+  );
+  const controls = !selectedIds && weekEntries.length > 0 && (
+    <ScreenSection>
+      <WeekChips
+        orgId={orgId}
+        week={week}
+        weekEntries={weekEntries}
+        isVacantOnly={isVacantOnly}
+        onVacantOnlyChange={setIsVacantOnly}
+        onCopied={showDate}
+      />
+      <AssigneeCard
+        orgId={orgId}
+        week={week}
+        entries={entries}
+        member={member}
+        busyQuery={busyQuery}
+        onChange={mode.setMember}
+      />
+    </ScreenSection>
+  );
+
+  return (
+    <Screen header={header} query={query}>
+      {controls}
+      <QueryView query={query} skeleton={<SkeletonRows count={8} />}>
+        {() => (
+          <EntryList
+            key={date}
+            entries={visibleEntries}
+            initialDate={date}
+            getState={getState}
+            onEntryPress={mode.pressEntry}
+            onEntryLongPress={mode.selectEntry}
+            query={query}
+            empty={
+              <WeekEmptyView
+                isFiltered={weekEntries.length > 0}
+                onAdd={openNewEntries}
+                onShowAll={() => setIsVacantOnly(false)}
+              />
+            }
+          />
+        )}
+      </QueryView>
+      {selectedIds ? (
+        <SelectedEntriesBar
+          orgId={orgId}
+          entries={weekEntries.filter((entry) => selectedIds.includes(entry.id))}
+          now={now}
+          onDone={mode.leaveMode}
+        />
+      ) : (
+        <BacklogBar orgId={orgId} week={week} backlog={backlog} isSaving={mode.isSaving} />
+      )}
+    </Screen>
+  );
+}
