@@ -330,14 +330,15 @@ service cloud.firestore {
     }
 
     match /chatThreads/{threadId} {
-      allow read: if isVerified() && request.auth.uid in resource.data.memberIds;
+      // A thread's id is its two members' ids.
+      function isThreadMember() {
+        return isVerified() && request.auth.uid in threadId.split('_');
+      }
+
+      allow get: if isThreadMember();
+      allow list: if isVerified() && request.auth.uid in resource.data.memberIds;
 
       match /messages/{messageId} {
-        // A thread's id is its two members' ids.
-        function isThreadMember() {
-          return isVerified() && request.auth.uid in threadId.split('_');
-        }
-
         function isValidMessage(message) {
           return message.keys().hasOnly(['senderId', 'text', 'createdAt'])
             && isCaller(message.senderId)

@@ -13,12 +13,13 @@ import { useServices } from '../providers/ServicesProvider.js';
  * - `mutate` with the input of the request in flight does nothing, so a second tap is harmless.
  * - `mutate` with the input that just failed reuses its `requestId`, so the server acts on it once.
  */
-export function useWriteMutation({ write, invalidates = [] }) {
+export function useWriteMutation({ write, invalidates = [], mutationKey }) {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
   const lastRequestRef = useRef(null);
 
   const mutation = useMutation({
+    mutationKey,
     mutationFn: ({ input, requestId }) => {
       if (!onlineManager.isOnline()) {
         throw new ReasonError('DEVICE_OFFLINE', `Refused requestId=${requestId} while offline`);

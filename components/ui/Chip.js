@@ -52,7 +52,7 @@ export function ChipGroup({ children }) {
 }
 
 /** One line of chips that scrolls to the edges of the screen. Its parent has the standard gutter. */
-export function ChipScroller({ children }) {
+export function ChipScroller({ children, ...scrollProps }) {
   return (
     <ScrollView
       horizontal
@@ -60,6 +60,7 @@ export function ChipScroller({ children }) {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
+      {...scrollProps}
     >
       {children}
     </ScrollView>

@@ -1,7 +1,7 @@
 import { useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { CONTROL_HEIGHT, SPACE } from '../../lib/design/dimensions.js';
+import { CONTROL_HEIGHT, CORNER_RADIUS, MIN_TARGET_SIZE, SPACE } from '../../lib/design/dimensions.js';
 import { TEXT_STYLES } from '../../lib/design/textStyles.js';
 import { useAppearance } from '../../providers/AppearanceProvider.js';
 import { useServices } from '../../providers/ServicesProvider.js';
@@ -30,6 +30,7 @@ export function TextField({
   icon,
   trailing,
   fills,
+  isCompact = false,
   textVariant = 'input',
   accessibilityLabel = label,
   ...inputProps
@@ -47,7 +48,7 @@ export function TextField({
 
   return (
     <FieldFrame label={label} error={error} hint={hint} fills={fills}>
-      <View style={boxStyle}>
+      <View style={[boxStyle, isCompact && styles.compactBox]}>
         {icon && <Icon name={icon} color="secondaryText" />}
         <Input
           aria-label={accessibilityLabel}
@@ -63,6 +64,8 @@ export function TextField({
             styles.input,
             TEXT_STYLES[textVariant],
             inputProps.multiline && styles.multiline,
+            isCompact && styles.compactInput,
+            isCompact && !value && styles.emptyCompactInput,
             { color: colors.text },
           ]}
           {...inputProps}
@@ -76,5 +79,8 @@ export function TextField({
 const styles = StyleSheet.create({
   input: { flex: 1, minWidth: 0, minHeight: CONTROL_HEIGHT - 2, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
   multiline: { minHeight: 72, maxHeight: 160, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  compactBox: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACE.lg, borderRadius: CORNER_RADIUS.sheet },
+  compactInput: { minHeight: MIN_TARGET_SIZE },
+  emptyCompactInput: { height: MIN_TARGET_SIZE },
   button: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACE.md },
 });

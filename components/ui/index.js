@@ -1,6 +1,7 @@
 export { ActionBar } from './ActionBar.js';
 export { Avatar } from './Avatar.js';
 export { Badge } from './Badge.js';
+export { BottomBar } from './BottomBar.js';
 export { Button } from './Button.js';
 export { Card } from './Card.js';
 export { CheckMark } from './CheckMark.js';

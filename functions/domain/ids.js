@@ -7,3 +7,11 @@ export function getResponseId(shiftId, userId) {
 export function getMembershipId(orgId, userId) {
   return `${orgId}_${userId}`;
 }
+
+export function getThreadId(userId, otherUserId) {
+  return [userId, otherUserId].sort().join('_');
+}
+
+export function getAvailabilityId(userId, date) {
+  return `${userId}_${date}`;
+}

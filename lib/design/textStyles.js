@@ -12,6 +12,7 @@ export const TEXT_STYLES = {
   lead: { fontFamily: REGULAR, fontSize: 15, lineHeight: 22 },
   // No line height: iOS misaligns single-line text inputs that have one.
   input: { fontFamily: REGULAR, fontSize: 16 },
+  code: { fontFamily: EXTRA_BOLD, fontSize: 24, letterSpacing: 4, minHeight: 56 },
   body: { fontFamily: REGULAR, fontSize: 14, lineHeight: 20 },
   strong: { fontFamily: SEMI_BOLD, fontSize: 14, lineHeight: 20 },
   detail: { fontFamily: REGULAR, fontSize: 13, lineHeight: 18 },

@@ -20,6 +20,14 @@ export function formatDateTitle(date, style = 'longDate') {
   return capitaliseText(formatDate(date, style));
 }
 
+/** `vandaag`, `gisteren` or `ma 8 feb` */
+export function formatRelativeDate(date, today) {
+  if (date === today) {
+    return i18n.t('format.today');
+  }
+  return countDaysBetween(date, today) === 1 ? i18n.t('format.yesterday') : formatDate(date);
+}
+
 /** `8 t/m 19 februari` */
 export function formatDateRange(dateFrom, dateTo) {
   const to = formatDate(dateTo, 'dayMonth');
@@ -51,9 +59,8 @@ export function formatTimeAgo(instant, now) {
     return i18n.t('format.minutesAgo', { minutes: Math.floor(elapsedMs / MINUTE_MS) });
   }
   const date = getToday(instant);
-  const elapsedDays = countDaysBetween(date, getToday(now));
-  if (elapsedDays === 0) {
+  if (date === getToday(now)) {
     return i18n.t('format.hoursAgo', { hours: Math.floor(elapsedMs / HOUR_MS) });
   }
-  return elapsedDays === 1 ? i18n.t('format.yesterday') : formatDate(date);
+  return formatRelativeDate(date, getToday(now));
 }

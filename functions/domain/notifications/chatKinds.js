@@ -1,1 +1,3 @@
-export const CHAT_KINDS = {};
+export const CHAT_KINDS = {
+  chat_message: { category: 'chat', icon: 'message-circle', tone: 'brand' },
+};

@@ -3,7 +3,7 @@
 import { array, number, object, setLocale, string } from 'yup';
 
 import { isValidDate } from '../dates.js';
-import { MAX_EMAIL_LENGTH, MAX_ID_LENGTH } from '../limits.js';
+import { MAX_EMAIL_LENGTH, MAX_ID_LENGTH, MAX_RADIUS_KM, MIN_RADIUS_KM } from '../limits.js';
 import { findTimesError } from '../periods.js';
 import { SHIFT_TYPES } from '../shifts.js';
 
@@ -81,6 +81,8 @@ export const endTimeSchema = timeSchema.test('times', (end, { parent, createErro
   const reason = findTimesError({ type: parent.type, start: parent.start, end });
   return reason === null || createError({ message: reason });
 });
+
+export const radiusSchema = number().integer().min(MIN_RADIUS_KM).max(MAX_RADIUS_KM).required();
 
 export const shiftTypeSchema = string().oneOf(SHIFT_TYPES).required();
 

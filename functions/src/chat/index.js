@@ -1,1 +1,3 @@
-export {};
+export { markThreadRead } from './markThreadRead.js';
+export { onMessageCreated } from './onMessageCreated.js';
+export { openThread } from './openThread.js';

@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 
 import { installNetwork, resetNetwork } from './network.js';
+import { resetWriteFaults } from './writeFaults.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock.js'),
@@ -13,6 +14,9 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('firebase/firestore', () =>
+  require('./writeFaults.js').injectWriteFaults(jest.requireActual('firebase/firestore')),
 );
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCode: 'nl' }]) }));
 // Without native layout, a list is given a viewport that fits 30 rows.
@@ -33,6 +37,7 @@ beforeEach(async () => {
   // Server data arrives at any moment, so updates cannot all happen inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetNetwork();
+  resetWriteFaults();
   await AsyncStorage.clear();
   for (const level of ['error', 'warn']) {
     jest.spyOn(console, level).mockImplementation((...parts) => consoleMessages.push(format(...parts)));
