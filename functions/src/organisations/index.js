@@ -1,1 +1,9 @@
-export {};
+export { applyToOrganisation } from './applyToOrganisation.js';
+export { createOrganisation } from './createOrganisation.js';
+export { endMembership } from './endMembership.js';
+export { listMembers } from './listMembers.js';
+export { listMembershipDocuments } from './listMembershipDocuments.js';
+export { reviewMembership } from './reviewMembership.js';
+export { setMemberRole } from './setMemberRole.js';
+export { setMembershipDocuments } from './setMembershipDocuments.js';
+export { updateOrganisation } from './updateOrganisation.js';

@@ -1,1 +1,3 @@
-export {};
+export { getReregStatementPdf } from './getReregStatementPdf.js';
+export { reviewReregForm } from './reviewReregForm.js';
+export { submitReregForm } from './submitReregForm.js';
