@@ -1,13 +1,20 @@
-import { array, number, object } from 'yup';
+import { array, boolean, object } from 'yup';
 
-import { MAX_NAME_LENGTH, MAX_RADIUS_KM, MIN_RADIUS_KM } from '../limits.js';
-import { createOptionalTextSchema, dateSchema, makeOptional, placeSchema, shiftTypeSchema } from './fields.js';
+import { MAX_NAME_LENGTH } from '../limits.js';
+import {
+  createOptionalTextSchema,
+  dateSchema,
+  makeOptional,
+  placeSchema,
+  radiusSchema,
+  shiftTypeSchema,
+} from './fields.js';
 
 /** A null `place` stands for the user's home location. */
 export const searchFilterSchema = object({
   nameText: createOptionalTextSchema(MAX_NAME_LENGTH),
   place: placeSchema.nullable(),
-  radiusKm: number().integer().min(MIN_RADIUS_KM).max(MAX_RADIUS_KM).required(),
+  radiusKm: radiusSchema,
   dateFrom: makeOptional(dateSchema),
   dateTo: makeOptional(dateSchema).test(
     'range',
@@ -16,3 +23,5 @@ export const searchFilterSchema = object({
   ),
   types: array(shiftTypeSchema).required(),
 });
+
+export const savedFilterSchema = searchFilterSchema.shape({ notify: boolean().required() });
