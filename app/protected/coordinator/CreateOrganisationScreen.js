@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionBar,
+  Avatar,
+  DiscardGuard,
+  FieldFrame,
+  IconTile,
+  ListCard,
+  ListRow,
+  Screen,
+  ScrollContent,
+  SectionTitle,
+  showSuccessToast,
+  StackHeader,
+  SubmitButton,
+} from '../../../components/ui/index.js';
+import { createOrganisationSchema } from '../../../functions/domain/schemas/organisations.js';
+import { useCreateOrganisation } from '../../../hooks/organisations.js';
+import { useForm } from '../../../hooks/useForm.js';
+import { joinDetails } from '../../../lib/format/text.js';
+import { useSheets } from '../../../providers/SheetProvider.js';
+import { CoordinatorPickerSheet } from './CoordinatorPickerSheet.js';
+import { OrganisationDetailFields } from './OrganisationDetailFields.js';
+
+const INITIAL_VALUES = { name: '', address: '', postcode: '', kvkNumber: '', coordinatorId: null };
+
+function CoordinatorField({ onChange, error }) {
+  const { t } = useTranslation();
+  const { openSheet } = useSheets();
+  const [coordinator, setCoordinator] = useState(null);
+
+  function handlePick(account) {
+    setCoordinator(account);
+    onChange(account.id);
+  }
+
+  return (
+    <FieldFrame error={error} hint={t('newOrganisation.coordinatorHint')}>
+      <ListCard>
+        <ListRow
+          leading={coordinator ? <Avatar name={coordinator.name} /> : <IconTile icon="user-plus" tone="brand" />}
+          title={coordinator?.name ?? t('newOrganisation.pickCoordinator')}
+          detail={coordinator && joinDetails(t(`roles.${coordinator.role}`), coordinator.placeName)}
+          onPress={() => openSheet(CoordinatorPickerSheet, { onPick: handlePick })}
+        />
+      </ListCard>
+    </FieldFrame>
+  );
+}
+
+export function CreateOrganisationScreen({ navigation }) {
+  const { t } = useTranslation();
+  const creation = useCreateOrganisation();
+
+  function handleSuccess(name) {
+    showSuccessToast(t('newOrganisation.created', { name }));
+    navigation.goBack();
+  }
+
+  const form = useForm({
+    initialValues: INITIAL_VALUES,
+    schema: createOrganisationSchema,
+    onSubmit: (input) => creation.mutate(input, { onSuccess: () => handleSuccess(input.name) }),
+  });
+
+  return (
+    <Screen header={<StackHeader title={t('newOrganisation.title')} isModal />}>
+      <DiscardGuard hasChanges={form.dirty} mutation={creation} />
+      <ScrollContent>
+        <OrganisationDetailFields form={form} />
+        <SectionTitle title={t('newOrganisation.coordinator')} />
+        <CoordinatorField {...form.bindField('coordinatorId')} />
+      </ScrollContent>
+      <ActionBar error={creation.error}>
+        <SubmitButton label={t('newOrganisation.submit')} mutation={creation} onPress={form.submitForm} />
+      </ActionBar>
+    </Screen>
+  );
+}

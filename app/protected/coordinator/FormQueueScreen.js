@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReregStatusBadge } from '../../../components/ReregFormSummary.js';
+import {
+  Avatar,
+  EmptyView,
+  ListCardItem,
+  ListRow,
+  QueryView,
+  ScreenSection,
+  SegmentedControl,
+  SkeletonRows,
+  VirtualList,
+} from '../../../components/ui/index.js';
+import { useReviewedForms, useSubmittedForms } from '../../../hooks/reregistration.js';
+import { formatDuration } from '../../../lib/format/numbers.js';
+import { joinDetails } from '../../../lib/format/text.js';
+import { CoordinatorScreen } from './CoordinatorScreen.js';
+
+const SEGMENTS = ['submitted', 'reviewed'];
+
+function FormRow({ form: { orgId, userId, userName, year, hoursWorked, status } }) {
+  const navigation = useNavigation();
+  // The owner of a returned form may have cleared `hoursWorked` while correcting it.
+  const duration = hoursWorked !== null && formatDuration(hoursWorked * 60);
+  return (
+    <ListRow
+      leading={<Avatar name={userName} />}
+      title={userName}
+      detail={joinDetails(year, duration)}
+      trailing={status !== 'submitted' && <ReregStatusBadge status={status} />}
+      onPress={() => navigation.navigate('FormReview', { orgId, userId, year: String(year) })}
+    />
+  );
+}
+
+function FormQueue({ orgId }) {
+  const { t } = useTranslation();
+  const [segment, setSegment] = useState('submitted');
+  const query = { submitted: useSubmittedForms(orgId), reviewed: useReviewedForms(orgId) }[segment];
+  const options = SEGMENTS.map((value) => ({ value, label: t(`formReview.${value}.segment`) }));
+  const empty = (
+    <EmptyView
+      icon="award"
+      title={t(`formReview.${segment}.emptyTitle`)}
+      message={t(`formReview.${segment}.emptyMessage`)}
+    />
+  );
+
+  function renderItem(form, index) {
+    return (
+      <ListCardItem isFirst={index === 0} isLast={index === query.data.length - 1}>
+        <FormRow form={form} />
+      </ListCardItem>
+    );
+  }
+
+  return (
+    <>
+      <ScreenSection>
+        <SegmentedControl options={options} value={segment} onChange={setSegment} />
+      </ScreenSection>
+      <QueryView query={query} skeleton={<SkeletonRows />}>
+        {(forms) => (
+          <VirtualList key={segment} items={forms} renderItem={renderItem} query={query} empty={empty} isJoined />
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+export function FormQueueScreen({ route }) {
+  const { t } = useTranslation();
+  const { orgId } = route.params;
+  return (
+    <CoordinatorScreen orgId={orgId} title={t('console.titles.FormQueue')}>
+      <FormQueue orgId={orgId} />
+    </CoordinatorScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { MemberContactButtons } from '../../../components/MemberContactButtons.js';
+import { ReregFormAnswers, ReregStatusBadge } from '../../../components/ReregFormSummary.js';
+import { StatementExportBar } from '../../../components/StatementExportBar.js';
+import {
+  ActionBar,
+  Button,
+  Card,
+  InlineAlert,
+  QueryView,
+  ScrollContent,
+  SectionTitle,
+  showSuccessToast,
+  SubmitButton,
+} from '../../../components/ui/index.js';
+import { getToday } from '../../../functions/domain/amsterdamTime.js';
+import { getReregFormId } from '../../../functions/domain/reregistration.js';
+import { useFormUnderReview, useReviewReregForm, useRosteredWork } from '../../../hooks/reregistration.js';
+import { formatReason } from '../../../lib/format/errors.js';
+import { useUserId } from '../../../providers/SessionProvider.js';
+import { useSheets } from '../../../providers/SheetProvider.js';
+import { CoordinatorScreen } from './CoordinatorScreen.js';
+import { PersonHeading } from './PersonHeading.js';
+import { ReturnFormSheet } from './ReturnFormSheet.js';
+import { RosterComparison } from './RosterComparison.js';
+
+function FormReview({ form, rosteredWork }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openSheet } = useSheets();
+  const review = useReviewReregForm();
+  const { id: formId, status, userName: name } = form;
+  const isOwn = useUserId() === form.userId;
+
+  function finishReview(toastTitle) {
+    showSuccessToast(toastTitle);
+    navigation.goBack();
+  }
+
+  function approveForm() {
+    review.mutate(
+      { formId, status: 'approved' },
+      { onSuccess: () => finishReview(t('formReview.approved', { name })) },
+    );
+  }
+
+  function confirmReturn() {
+    openSheet(ReturnFormSheet, { form, onSuccess: () => finishReview(t('formReview.returned', { name })) });
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        {status === 'submitted' && isOwn && <InlineAlert message={formatReason('OWN_FORM')} />}
+        <Card isLarge>
+          <PersonHeading
+            name={name}
+            detail={t(`reregistration.events.${status}`, { date: getToday(form.reviewedAt ?? form.submittedAt) })}
+          >
+            {!isOwn && <MemberContactButtons member={{ id: form.userId, name }} />}
+          </PersonHeading>
+        </Card>
+        <SectionTitle title={t('reregistration.hoursWorked')}>
+          <ReregStatusBadge status={status} />
+        </SectionTitle>
+        <RosterComparison hoursWorked={form.hoursWorked ?? 0} rosteredWork={rosteredWork} />
+        <SectionTitle title={t('formReview.otherAnswers')} />
+        <ReregFormAnswers form={form} />
+      </ScrollContent>
+      {status === 'approved' && <StatementExportBar formId={formId} />}
+      {status === 'submitted' && !isOwn && (
+        <ActionBar error={review.error}>
+          <Button
+            variant="secondary"
+            label={t('formReview.return')}
+            onPress={confirmReturn}
+            isDisabled={review.isPending}
+            requiresNetwork
+          />
+          <SubmitButton label={t('formReview.approve')} mutation={review} onPress={approveForm} />
+        </ActionBar>
+      )}
+    </>
+  );
+}
+
+export function FormReviewScreen({ route }) {
+  const { t } = useTranslation();
+  const { orgId, year } = route.params;
+  const formQuery = useFormUnderReview(getReregFormId(route.params));
+  const rosterQuery = useRosteredWork(route.params);
+
+  return (
+    <CoordinatorScreen orgId={orgId} title={t('reregistration.formTitle', { year })}>
+      <QueryView query={formQuery}>
+        {(form) => (
+          <QueryView query={rosterQuery}>
+            {(rosteredWork) => <FormReview form={form} rosteredWork={rosteredWork} />}
+          </QueryView>
+        )}
+      </QueryView>
+    </CoordinatorScreen>
+  );
+}

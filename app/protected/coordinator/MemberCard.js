@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { MemberContactButtons } from '../../../components/MemberContactButtons.js';
+import { MembershipBadge } from '../../../components/MembershipBadge.js';
+import { Button, Card, Column, Row, Skeleton, Text } from '../../../components/ui/index.js';
+import { getToday } from '../../../functions/domain/amsterdamTime.js';
+import { useProfile } from '../../../hooks/account.js';
+import { useMembers } from '../../../hooks/members.js';
+import { joinDetails } from '../../../lib/format/text.js';
+import { useUserId } from '../../../providers/SessionProvider.js';
+import { PersonHeading } from './PersonHeading.js';
+
+export function MemberCard({ membership }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { orgId, userId, userName, userRole, status, createdAt, decidedAt } = membership;
+  const isOwn = useUserId() === userId;
+  const { data: profile } = useProfile(userId);
+  const phone = useMembers(orgId).data?.find((member) => member.id === userId)?.phone;
+
+  return (
+    <Card isLarge>
+      <PersonHeading name={userName} detail={joinDetails(t(`roles.${userRole}`), profile?.placeName)} />
+      <Row wraps>
+        <MembershipBadge membership={membership} />
+        {status !== 'left' && (
+          <Text variant="detail">{t(`applications.events.${status}`, { date: getToday(decidedAt ?? createdAt) })}</Text>
+        )}
+      </Row>
+      {userRole !== 'staff' && (
+        <Column>
+          <Text variant="overline">{t('applications.registerNumber')}</Text>
+          {profile ? (
+            <Text variant="figure" isTabular selectable>
+              {profile.registerNumber}
+            </Text>
+          ) : (
+            <Skeleton width={160} height={28} />
+          )}
+        </Column>
+      )}
+      <Row>
+        <Button
+          variant="tinted"
+          label={t('applications.viewProfile')}
+          onPress={() => navigation.navigate('Colleague', { userId })}
+          fills
+        />
+        {!isOwn && <MemberContactButtons member={{ id: userId, name: userName, phone }} />}
+      </Row>
+    </Card>
+  );
+}

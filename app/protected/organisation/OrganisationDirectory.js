@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MembershipBadge } from '../../../components/MembershipBadge.js';
+import {
+  Button,
+  EmptyView,
+  ListCard,
+  ListCardItem,
+  ListRow,
+  QueryView,
+  ScreenSection,
+  SearchField,
+  SectionTitle,
+  SkeletonRows,
+  VirtualList,
+} from '../../../components/ui/index.js';
+import { getDistanceKm } from '../../../functions/domain/geo.js';
+import { getHomePlace } from '../../../functions/domain/users.js';
+import { useAccount } from '../../../hooks/account.js';
+import { useOrganisationSearch } from '../../../hooks/organisations.js';
+import { useOwnMemberships } from '../../../hooks/ownMemberships.js';
+import { formatDistance } from '../../../lib/format/numbers.js';
+import { joinDetails } from '../../../lib/format/text.js';
+import { DirectoryIntro } from './DirectoryIntro.js';
+
+function OwnMemberships({ memberships, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionTitle title={t('directory.ownTitle')} />
+      <ListCard>
+        {memberships.map((membership) => (
+          <ListRow
+            key={membership.id}
+            title={membership.orgName}
+            trailing={<MembershipBadge membership={membership} />}
+            onPress={() => onPress(membership.orgId)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+/** The searchable list of organisations, below the user's own applications. */
+export function OrganisationDirectory() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const home = getHomePlace(useAccount());
+  const [searchText, setSearchText] = useState('');
+  const query = useOrganisationSearch(searchText);
+  const memberships = useOwnMemberships().data?.filter((membership) => membership.status !== 'left') ?? [];
+
+  function openOrganisation(orgId) {
+    navigation.navigate('OrganisationDetail', { orgId });
+  }
+
+  function renderItem(organisation, index) {
+    return (
+      <ListCardItem isFirst={index === 0} isLast={index === query.data.length - 1}>
+        <ListRow
+          icon="briefcase"
+          tone="brand"
+          title={organisation.name}
+          detail={joinDetails(organisation.place, formatDistance(getDistanceKm(home, organisation)))}
+          onPress={() => openOrganisation(organisation.id)}
+        />
+      </ListCardItem>
+    );
+  }
+
+  const header = searchText === '' && (
+    <>
+      {memberships.length > 0 ? (
+        <OwnMemberships memberships={memberships} onPress={openOrganisation} />
+      ) : (
+        <DirectoryIntro />
+      )}
+      <SectionTitle title={t('directory.allTitle')} />
+    </>
+  );
+  const empty = (
+    <EmptyView icon="search" title={t('directory.emptyTitle')} message={t('directory.emptyMessage')}>
+      {searchText !== '' && <Button label={t('directory.showAll')} onPress={() => setSearchText('')} />}
+    </EmptyView>
+  );
+
+  return (
+    <>
+      <ScreenSection>
+        <SearchField placeholder={t('directory.searchPlaceholder')} value={searchText} onChange={setSearchText} />
+      </ScreenSection>
+      <QueryView query={query} skeleton={<SkeletonRows />}>
+        {(organisations) => (
+          <VirtualList
+            items={organisations}
+            renderItem={renderItem}
+            query={query}
+            header={header}
+            empty={empty}
+            isJoined
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { QueryView, Screen } from '../../../components/ui/index.js';
+import { useOrganisation } from '../../../hooks/organisations.js';
+import { HubHeader } from './HubHeader.js';
+import { SectionChips } from './SectionChips.js';
+import { HUB_SECTIONS } from './sections.js';
+
+const SECTION_NAMES = Object.keys(HUB_SECTIONS);
+
+export function OrganisationHub({ membership, requestedSection, notice }) {
+  const navigation = useNavigation();
+  const organisationQuery = useOrganisation(membership.orgId);
+  const sectionName = SECTION_NAMES.includes(requestedSection) ? requestedSection : SECTION_NAMES[0];
+  const Section = HUB_SECTIONS[sectionName];
+
+  const header = (
+    <>
+      {notice}
+      <HubHeader membership={membership} />
+      <SectionChips
+        names={SECTION_NAMES}
+        selectedName={sectionName}
+        onSelect={(section) => navigation.setParams({ section })}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} query={organisationQuery}>
+      <QueryView query={organisationQuery}>
+        {(organisation) => <Section organisation={organisation} membership={membership} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { matchesSearchText } from '../functions/domain/text.js';
+import {
+  createOrganisation,
+  fetchOrganisation,
+  fetchOrganisationBilling,
+  fetchOrganisationsPage,
+  updateOrganisation,
+} from '../lib/api/organisations.js';
+import { findCachedRecord } from './findCachedRecord.js';
+import { queryKeys } from './queryKeys.js';
+import { useFetchQuery } from './useFetchQuery.js';
+import { usePagedQuery } from './usePagedQuery.js';
+import { useWriteMutation } from './useWriteMutation.js';
+
+const RESULTS_PER_SCREEN = 15;
+
+export function useOrganisation(orgId) {
+  const queryClient = useQueryClient();
+  return useFetchQuery({
+    queryKey: queryKeys.organisation(orgId),
+    fetchData: (firebase) => fetchOrganisation(firebase, orgId),
+    placeholderData: () => findCachedRecord(queryClient, [queryKeys.organisations()], orgId),
+  });
+}
+
+/** The rates and VAT note, which only coordinators may read. */
+export function useOrganisationBilling(orgId) {
+  return useFetchQuery({
+    queryKey: queryKeys.organisationBilling(orgId),
+    fetchData: (firebase) => fetchOrganisationBilling(firebase, orgId),
+  });
+}
+
+/** `data` is `{ organisation, billing }`. It is never cached: saving a stale form would undo a colleague's changes. */
+export function useOrganisationSettings(orgId) {
+  return useFetchQuery({
+    queryKey: queryKeys.organisationBilling(orgId, 'settings'),
+    fetchData: async (firebase) => {
+      const [organisation, billing] = await Promise.all([
+        fetchOrganisation(firebase, orgId),
+        fetchOrganisationBilling(firebase, orgId),
+      ]);
+      return { organisation, billing };
+    },
+    gcTime: 0,
+  });
+}
+
+/** Matches name and place on the device. Paging continues until a screenful is found or the list ends. */
+export function useOrganisationSearch(searchText) {
+  const query = usePagedQuery({ queryKey: queryKeys.organisations(), fetchPage: fetchOrganisationsPage });
+  const organisations = query.data?.filter(({ name, place }) => matchesSearchText([name, place], searchText));
+
+  useEffect(() => {
+    if (organisations?.length < RESULTS_PER_SCREEN && !query.error) {
+      query.loadMore();
+    }
+  });
+
+  return { ...query, data: organisations };
+}
+
+export function useCreateOrganisation() {
+  return useWriteMutation({ write: createOrganisation, invalidates: [queryKeys.organisations()] });
+}
+
+export function useUpdateOrganisation() {
+  return useWriteMutation({
+    write: updateOrganisation,
+    invalidates: [
+      queryKeys.organisation(),
+      queryKeys.organisationBilling(),
+      queryKeys.organisations(),
+      queryKeys.invoicing(),
+    ],
+  });
+}
