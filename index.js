@@ -5,6 +5,7 @@ import { createAuthPersistence } from './lib/services/authPersistence.js';
 import { createDeviceServices } from './lib/services/deviceServices.js';
 import { createFirebase } from './lib/services/firebase.js';
 import { parseFirebaseConfig } from './lib/services/firebaseConfig.js';
+import { createPushService } from './lib/services/pushService.js';
 
 // Expo inlines a variable only where its full `process.env` expression is written out.
 const config = parseFirebaseConfig({
@@ -16,6 +17,7 @@ const config = parseFirebaseConfig({
 const services = {
   ...createDeviceServices(),
   firebase: createFirebase({ config, persistence: createAuthPersistence() }),
+  pushService: createPushService(),
 };
 
 function ProductionApp() {

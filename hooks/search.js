@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { findConflictingBooking } from '../functions/domain/bookings.js';
 import { getEarliestActiveDate, hasEnded } from '../functions/domain/periods.js';
 import { matchesShiftFilter } from '../functions/domain/shiftFilter.js';
 import { fetchSearchPage, mergeSearchPages } from '../lib/api/search.js';
@@ -14,26 +15,36 @@ function selectShifts({ pages }) {
   return mergeSearchPages(pages);
 }
 
+/** A saved filter's `dateFrom` can lie in the past. */
+function clampDateFrom(dateFrom) {
+  const earliestDate = getEarliestActiveDate(Date.now());
+  return dateFrom && dateFrom > earliestDate ? dateFrom : earliestDate;
+}
+
 /** Name and type stay out of the query: they are applied on the device, so changing them reuses loaded pages. */
 function useNearbyShifts({ lat, lon, radiusKm, dateFrom, dateTo }) {
   const organisationIds = useAcceptedMemberships().map((membership) => membership.orgId);
   const scope = { lat, lon, radiusKm, dateFrom, dateTo, organisationIds };
   return usePagedQuery({
     queryKey: queryKeys.search(scope),
-    fetchPage: (firebase, cursor) =>
-      fetchSearchPage(firebase, { ...scope, dateFrom: dateFrom ?? getEarliestActiveDate(Date.now()) }, cursor),
+    fetchPage: (firebase, cursor) => fetchSearchPage(firebase, { ...scope, dateFrom: clampDateFrom(dateFrom) }, cursor),
     select: selectShifts,
   });
 }
 
-/** Returns the open shifts that match `filter`. Paging continues until a screenful is found or the range ends. */
-export function useShiftSearch(filter) {
+/**
+ * Returns the open shifts that match `filter` and, if `bookings` is given, conflict with none of them. Paging
+ * continues until a screenful is found or the range ends.
+ */
+export function useShiftSearch(filter, bookings) {
   const now = useNow();
   const query = useNearbyShifts(filter);
-  const shifts = useMemo(
-    () => query.data?.filter((shift) => !hasEnded(shift, now) && matchesShiftFilter(shift, filter)),
-    [query.data, filter, now],
-  );
+  const shifts = useMemo(() => {
+    const hasConflict = (shift) => bookings && findConflictingBooking(bookings, shift);
+    return query.data?.filter(
+      (shift) => !hasEnded(shift, now) && matchesShiftFilter(shift, filter) && !hasConflict(shift),
+    );
+  }, [query.data, filter, bookings, now]);
   const [target, setTarget] = useState(null);
   const targetCount = target?.filter === filter ? target.count : RESULTS_PER_SCREEN;
 

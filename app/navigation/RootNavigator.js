@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 
 import { useAppearance } from '../../providers/AppearanceProvider.js';
 import { SheetProvider } from '../../providers/SheetProvider.js';
+import { NotificationListeners } from '../protected/inbox/NotificationListeners.js';
 import { HomeTabs } from './HomeTabs.js';
 import { useLinkNavigation } from './useLinkNavigation.js';
 
@@ -41,6 +42,7 @@ export function RootNavigator({ routes }) {
       <SheetProvider>
         <RootStack navigationRef={navigationRef} isReady={isReady} routes={routes} />
       </SheetProvider>
+      <NotificationListeners navigationRef={navigationRef} />
     </NavigationContainer>
   );
 }

@@ -5,14 +5,19 @@ import { DEFAULT_CRITERIA, hasRestrictions } from './criteria.js';
 
 const WIDER_RADII_KM = [25, 50, 100];
 
-export function SearchEmptyView({ criteria, onChange, onEdit }) {
+/** `isNotified` is true when the criteria are saved with notifications on, which leaves nothing to save. */
+export function SearchEmptyView({ criteria, hidesConflicts, isNotified, onChange, onEdit, onSave }) {
   const { t } = useTranslation();
   const { place, radiusKm, types } = criteria;
   const widerRadiusKm = WIDER_RADII_KM.find((candidate) => candidate > radiusKm);
   const subject = t(`search.emptySubjects.${types.length === 1 ? types[0] : 'any'}`);
 
   return (
-    <EmptyView icon="map-pin" title={t('search.emptyTitle', { subject, radiusKm })} message={t('search.emptyMessage')}>
+    <EmptyView
+      icon={hidesConflicts ? 'calendar' : 'map-pin'}
+      title={hidesConflicts ? t('search.emptyAgendaTitle', { subject }) : t('search.emptyTitle', { subject, radiusKm })}
+      message={isNotified ? t('search.emptyMessageNotified') : t('search.emptyMessage')}
+    >
       {widerRadiusKm ? (
         <Button
           label={t('search.widen', { radiusKm: widerRadiusKm })}
@@ -21,9 +26,12 @@ export function SearchEmptyView({ criteria, onChange, onEdit }) {
       ) : (
         <Button label={t('search.editFilters')} onPress={onEdit} />
       )}
+      {!isNotified && (
+        <Button variant="secondary" icon="bell" label={t('savedFilters.save')} onPress={onSave} requiresNetwork />
+      )}
       {hasRestrictions(criteria) && (
         <Button
-          variant="secondary"
+          variant="link"
           label={t('search.clearFilters')}
           onPress={() => onChange({ ...DEFAULT_CRITERIA, place, radiusKm })}
         />

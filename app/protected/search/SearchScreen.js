@@ -1,34 +1,44 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, RoundButton, Row, Screen, ScreenHeader, SearchField } from '../../../components/ui/index.js';
+import { InboxButton } from '../../../components/InboxButton.js';
+import { Chip, QueryView, RoundButton, Row, Screen, ScreenHeader, SearchField } from '../../../components/ui/index.js';
+import { resolveFilter } from '../../../functions/domain/savedFilters.js';
 import { useAccount } from '../../../hooks/account.js';
+import { useUpcomingBookings } from '../../../hooks/bookings.js';
 import { useShiftSearch } from '../../../hooks/search.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
-import { DEFAULT_CRITERIA, resolveFilter } from './criteria.js';
 import { FilterChips } from './FilterChips.js';
 import { FilterSheet } from './FilterSheet.js';
+import { SaveFilterSheet } from './savedFilters/SaveFilterSheet.js';
 import { SearchEmptyView } from './SearchEmptyView.js';
 import { SearchResults } from './SearchResults.js';
+import { useSearchCriteria } from './useSearchCriteria.js';
 
-export function SearchScreen() {
+export function SearchScreen({ navigation }) {
   const { t } = useTranslation();
   const { openSheet } = useSheets();
   const account = useAccount();
-  const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
+  const bookings = useUpcomingBookings();
+  const { criteria, setCriteria, savedFilter } = useSearchCriteria();
+  const [hidesConflicts, setHidesConflicts] = useState(false);
   const filter = useMemo(() => resolveFilter(criteria, account), [criteria, account]);
-  const search = useShiftSearch(filter);
+  const search = useShiftSearch(filter, hidesConflicts ? bookings : undefined);
+  const isEmpty = search.data?.length === 0 && !search.hasNextPage;
 
-  function openFilterSheet() {
-    openSheet(FilterSheet, { criteria, onApply: setCriteria });
-  }
+  const openFilterSheet = () => openSheet(FilterSheet, { criteria, onApply: setCriteria });
+  const openSaveSheet = () => openSheet(SaveFilterSheet, { criteria });
+  const openSavedFilters = () => navigation.navigate('SavedFilters');
 
   const header = (
     <>
       <ScreenHeader
         overline={t('search.overline', { radiusKm: filter.radiusKm, placeName: filter.placeName })}
         title={t('search.title')}
-      />
+      >
+        <RoundButton icon="bookmark" label={t('savedFilters.title')} onPress={openSavedFilters} />
+        <InboxButton />
+      </ScreenHeader>
       <Row>
         <SearchField
           placeholder={t('search.namePlaceholder')}
@@ -38,10 +48,31 @@ export function SearchScreen() {
         />
         <RoundButton icon="sliders" label={t('search.filters')} onPress={openFilterSheet} />
       </Row>
-      <FilterChips criteria={criteria} onPress={openFilterSheet} />
+      <FilterChips criteria={criteria} onPress={openFilterSheet}>
+        {savedFilter && <Chip icon="bookmark" label={t('savedFilters.saved')} onPress={openSavedFilters} />}
+        {!savedFilter && !isEmpty && (
+          <Chip icon="plus" label={t('savedFilters.save')} onPress={openSaveSheet} requiresNetwork />
+        )}
+        <Chip
+          role="checkbox"
+          icon={hidesConflicts ? 'check' : undefined}
+          label={t('search.fitsAgenda')}
+          isSelected={hidesConflicts}
+          onPress={() => setHidesConflicts(!hidesConflicts)}
+        />
+      </FilterChips>
     </>
   );
-  const empty = <SearchEmptyView criteria={criteria} onChange={setCriteria} onEdit={openFilterSheet} />;
+  const empty = (
+    <SearchEmptyView
+      criteria={criteria}
+      hidesConflicts={hidesConflicts}
+      isNotified={Boolean(savedFilter?.notify)}
+      onChange={setCriteria}
+      onEdit={openFilterSheet}
+      onSave={openSaveSheet}
+    />
+  );
 
   return (
     <Screen header={header} query={search}>
