@@ -1,2 +1,10 @@
+export { cancelShifts } from './cancelShifts.js';
+export { expireShifts } from './expireShifts.js';
+export { getMatchContact } from './getMatchContact.js';
 export { matchResponse } from './matchResponse.js';
+export { matchResponses } from './matchResponses.js';
 export { respondToShifts } from './respondToShifts.js';
+export { undoMatch } from './undoMatch.js';
+export { updateShifts } from './updateShifts.js';
+export { withdrawResponse } from './withdrawResponse.js';
+export { withdrawResponses } from './withdrawResponses.js';

@@ -1,98 +1,106 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import { ACCESS } from '../../domain/access.js';
-import { groupByKey } from '../../domain/arrays.js';
-import { findConflictingBooking } from '../../domain/bookings.js';
+import { removeDuplicates } from '../../domain/arrays.js';
 import { getResponseId } from '../../domain/ids.js';
-import { comparePeriods } from '../../domain/periods.js';
-import { buildResponse, resolveResponseWindow } from '../../domain/responses.js';
+import { getDurationMinutes, hasEnded } from '../../domain/periods.js';
+import { canReplaceResponse } from '../../domain/responseReplacement.js';
+import { resolveResponseWindow } from '../../domain/responses.js';
 import { respondToShiftsSchema } from '../../domain/schemas/matching.js';
 import { getEffectiveStatus } from '../../domain/shifts.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
-import { getRecord, getRecordsByIds } from '../infrastructure/records.js';
-import { runAction } from '../infrastructure/runAction.js';
-import { listAcceptedMemberships } from '../organisations/memberships.js';
-import { listBookings } from './listBookings.js';
+import { getRecord } from '../infrastructure/records.js';
+import { addResponse, setResponseStatus } from './operations/changeResponses.js';
+import { processItems } from './processItems.js';
+import { addShiftEvent } from './state/events.js';
+import { loadBookings, loadShiftOwners, loadUsers } from './state/loaders.js';
+import { runPlanningAction } from './state/runPlanningAction.js';
+import { getShiftEntry, isActiveGp, isBooked, isPosterActive, listCoordinatorIds } from './state/selectors.js';
 
-async function readResponderState({ firestore, user }, shiftIds, transaction) {
-  const responseIds = shiftIds.map((shiftId) => getResponseId(shiftId, user.id));
-  const [shifts, existingResponses, memberships, profile] = await Promise.all([
-    getRecordsByIds(firestore.collection('shifts'), shiftIds, transaction),
-    getRecordsByIds(firestore.collection('responses'), responseIds, transaction),
-    listAcceptedMemberships(firestore, user.id, transaction),
-    getRecord(firestore.doc(`profiles/${user.id}`), transaction),
+/** Returns the caller's profile, after loading everything else into `state`. */
+async function loadResponder(state, shiftIds) {
+  const userId = state.user.id;
+  const [shifts, profile] = await Promise.all([
+    state.shifts.loadByIds(shiftIds),
+    getRecord(state.firestore.doc(`profiles/${userId}`), state.transaction),
+    state.responses.loadByIds(shiftIds.map((shiftId) => getResponseId(shiftId, userId))),
   ]);
-  const bookings = await listBookings(firestore, { userId: user.id, periods: shifts.filter(Boolean) }, transaction);
-  return { shifts, existingResponses, memberships, profile, bookings };
+  const userKeys = shifts.map((shift) => ({ userId, orgId: shift.organisationId }));
+  await Promise.all([
+    loadShiftOwners(state, shifts),
+    loadUsers(state, userKeys),
+    loadBookings(state, [userId], shifts),
+  ]);
+  return profile;
 }
 
-function findSkipReason({ user, now }, { shift, window, existingResponse, memberships, bookings }) {
+function getSentResponse(state, shift) {
+  const response = state.responses.get(getResponseId(shift.id, state.user.id));
+  return response?.status === 'sent' ? response : null;
+}
+
+function findWindowReason(state, window) {
+  if (!window || getDurationMinutes(window) === 0) {
+    return 'WINDOW_OUTSIDE_SHIFT';
+  }
+  if (hasEnded(window, state.now)) {
+    return 'SHIFT_ALREADY_ENDED';
+  }
+  return isBooked(state, state.user.id, window) ? 'ALREADY_BOOKED' : null;
+}
+
+function findSkipReason(state, shift, input) {
   if (!shift) {
     return 'SHIFT_NOT_FOUND';
   }
-  if (shift.organisationId && !memberships.some((membership) => membership.orgId === shift.organisationId)) {
-    return 'NOT_A_MEMBER';
+  if (!isActiveGp(state, { userId: state.user.id, orgId: shift.organisationId })) {
+    return shift.organisationId ? 'NOT_A_MEMBER' : 'ACCOUNT_NOT_VERIFIED';
   }
-  if (shift.posterId === user.id) {
+  if (shift.posterId === state.user.id) {
     return 'OWN_SHIFT';
   }
-  if (getEffectiveStatus(shift, now) !== 'open') {
+  if (getEffectiveStatus(shift, state.now) !== 'open' || !isPosterActive(state, shift)) {
     return 'SHIFT_NOT_OPEN';
   }
-  if (existingResponse && existingResponse.status !== 'withdrawn') {
+  const sentResponse = getSentResponse(state, shift);
+  if (sentResponse && !canReplaceResponse(sentResponse, shift)) {
     return 'ALREADY_RESPONDED';
   }
-  if (!window) {
-    return 'WINDOW_OUTSIDE_SHIFT';
-  }
-  return findConflictingBooking(bookings, window) ? 'ALREADY_BOOKED' : null;
+  return findWindowReason(state, resolveResponseWindow(shift, input));
 }
 
-function buildPosterNotification(responder, shifts) {
-  const [firstShift] = shifts.toSorted(comparePeriods);
-  return {
-    userId: firstShift.posterId,
-    kind: 'response_received',
-    path: `shifts/${firstShift.id}/responses`,
-    shiftId: firstShift.id,
-    actor: responder,
-    parameters: { count: shifts.length, date: firstShift.date },
-  };
+/** Filling a vacant roster entry is the job of every coordinator, whichever of them offered it. */
+function listRecipientIds(state, shift) {
+  const isVacant = getShiftEntry(state, shift)?.userId === null;
+  return removeDuplicates([shift.posterId, ...(isVacant ? listCoordinatorIds(state, shift.organisationId) : [])]);
+}
+
+function respondToShift(state, shift, responder, input) {
+  const replacedResponse = getSentResponse(state, shift);
+  if (replacedResponse) {
+    setResponseStatus(state, replacedResponse, 'withdrawn');
+  }
+  // A replacement keeps its rank, because the poster's edit made it necessary.
+  const createdAt = new Date(replacedResponse?.createdAt ?? state.now);
+  const window = resolveResponseWindow(shift, input);
+  addResponse(state, { shift, responder, window, message: input.message, createdAt });
+
+  const path = `shifts/${shift.id}/responses`;
+  for (const userId of listRecipientIds(state, shift)) {
+    addShiftEvent(state, shift, { userId, kind: 'response_received', actor: responder, path });
+  }
 }
 
 /** Returns `{ shiftIds, skipped }`: the shifts responded to, and `{ id, reason }` for each other one. */
 export const respondToShifts = defineCallable({
   access: ACCESS.verifiedGp,
   schema: respondToShiftsSchema,
-  handleRequest: (context, input) =>
-    runAction(context, async ({ transaction, addNotification }) => {
-      const { firestore, user, now } = context;
-      const { shifts, existingResponses, profile, ...state } = await readResponderState(
-        context,
-        input.shiftIds,
-        transaction,
-      );
-      const respondedShifts = [];
-      const skipped = [];
+  handleRequest: (context, { shiftIds, ...input }) =>
+    runPlanningAction(context, async (state) => {
+      const responder = await loadResponder(state, shiftIds);
 
-      for (const [index, shift] of shifts.entries()) {
-        const window = shift && resolveResponseWindow(shift, input);
-        const reason = findSkipReason(context, { shift, window, existingResponse: existingResponses[index], ...state });
-        if (reason) {
-          skipped.push({ id: input.shiftIds[index], reason });
-          continue;
-        }
-        transaction.set(
-          firestore.doc(`responses/${getResponseId(shift.id, user.id)}`),
-          buildResponse({ shift, responder: profile, window, message: input.message, createdAt: new Date(now) }),
-        );
-        transaction.update(firestore.doc(`shifts/${shift.id}`), { responseCount: FieldValue.increment(1) });
-        respondedShifts.push(shift);
-      }
-
-      for (const posterShifts of groupByKey(respondedShifts, (shift) => shift.posterId).values()) {
-        addNotification(buildPosterNotification(user, posterShifts));
-      }
-      return { shiftIds: respondedShifts.map((shift) => shift.id), skipped };
+      const { processedIds, skipped } = processItems(shiftIds, {
+        findSkipReason: (id) => findSkipReason(state, state.shifts.get(id), input),
+        applyChange: (id) => respondToShift(state, state.shifts.get(id), responder, input),
+      });
+      return { shiftIds: processedIds, skipped };
     }),
 });
