@@ -15,9 +15,10 @@ export function ShiftTypeStripe({ type }) {
 
 /**
  * The striped card of a shift, series or roster entry. `shift` needs `type`, `start` and `end`. The last line
- * holds `badges`, then either `trailing` content or an `action` button. Other props go to the `Card`.
+ * holds `badges`, then either `trailing` content or an `action` button. `timesLabel` replaces the times.
+ * Other props go to the `Card`.
  */
-export function ShiftCard({ shift, title, detail, badges, trailing, action, ...cardProps }) {
+export function ShiftCard({ shift, title, detail, timesLabel, badges, trailing, action, ...cardProps }) {
   const [actionWidth, setActionWidth] = useState(0);
   return (
     <View>
@@ -26,7 +27,11 @@ export function ShiftCard({ shift, title, detail, badges, trailing, action, ...c
         <Column gap="xs" fills>
           <Row justify="space-between" align="flex-start">
             <Text variant="rowTitle">{title}</Text>
-            <TimeRangeText period={shift} variant="strong" />
+            {timesLabel ? (
+              <Text variant="strong">{timesLabel}</Text>
+            ) : (
+              <TimeRangeText period={shift} variant="strong" />
+            )}
           </Row>
           <Text variant="detail">{detail}</Text>
           <Row justify="space-between" wraps style={action && { paddingRight: actionWidth }}>

@@ -2,17 +2,28 @@ import { useState } from 'react';
 
 import { createShifts } from '../lib/api/createShifts.js';
 import { generateId } from '../lib/api/requests.js';
-import { fetchLastPostedShift, watchPostedShifts } from '../lib/api/shifts.js';
+import {
+  cancelShifts,
+  fetchLastPostedShift,
+  fetchPostedHistoryPage,
+  updateShifts,
+  watchPostedShifts,
+} from '../lib/api/shifts.js';
 import { useServices } from '../providers/ServicesProvider.js';
 import { useUserId } from '../providers/SessionProvider.js';
 import { useAccount } from './account.js';
 import { queryKeys } from './queryKeys.js';
+import { useShiftMutation } from './shifts.js';
 import { useFetchQuery } from './useFetchQuery.js';
+import { useHistoryQuery } from './useHistoryQuery.js';
 import { useUpcomingQuery } from './useUpcomingQuery.js';
-import { useWriteMutation } from './useWriteMutation.js';
 
 export function usePostedShifts() {
   return useUpcomingQuery(queryKeys.postedShifts(), watchPostedShifts);
+}
+
+export function usePostedHistory() {
+  return useHistoryQuery(queryKeys.postedHistory(), fetchPostedHistoryPage);
 }
 
 export function useLastPostedShift() {
@@ -23,13 +34,22 @@ export function useLastPostedShift() {
   });
 }
 
-/** Uses one id for the form's lifetime instead of `requestId`, so that an edited retry cannot post twice. */
+/**
+ * Every attempt uses the same form id instead of `requestId`, so that an edited retry cannot post twice.
+ * `renewFormId` allows a further batch, once the outcome of the earlier one is known.
+ */
 export function useCreateShifts() {
   const services = useServices();
   const poster = useAccount();
-  const [formId] = useState(() => generateId(services.firebase));
-  return useWriteMutation({
-    write: (firebase, { values }) => createShifts(firebase, { ...values, formId, poster }),
-    invalidates: [queryKeys.lastPostedShift(), queryKeys.search()],
-  });
+  const [formId, setFormId] = useState(() => generateId(services.firebase));
+  const mutation = useShiftMutation((firebase, { values }) => createShifts(firebase, { ...values, formId, poster }));
+  return { ...mutation, renewFormId: () => setFormId(generateId(services.firebase)) };
+}
+
+export function useUpdateShifts() {
+  return useShiftMutation(updateShifts);
+}
+
+export function useCancelShifts() {
+  return useShiftMutation(cancelShifts);
 }

@@ -1,16 +1,20 @@
 import { collection, query, where } from 'firebase/firestore';
 
 import { ReasonError } from '../../functions/domain/errors.js';
-import { watchRecords } from './records.js';
+import { fetchPage, watchRecords } from './records.js';
 import { callFunction } from './requests.js';
 
+function createOwnResponsesQuery(firebase, userId, dateFilter) {
+  return query(collection(firebase.firestore, 'responses'), where('userId', '==', userId), dateFilter);
+}
+
 export function watchOwnResponses(firebase, { userId, dateFrom }, observer) {
-  const responsesQuery = query(
-    collection(firebase.firestore, 'responses'),
-    where('userId', '==', userId),
-    where('shift.date', '>=', dateFrom),
-  );
-  return watchRecords(responsesQuery, observer);
+  return watchRecords(createOwnResponsesQuery(firebase, userId, where('shift.date', '>=', dateFrom)), observer);
+}
+
+export function fetchRespondedHistoryPage(firebase, { userId, dateBefore }, cursor) {
+  const responsesQuery = createOwnResponsesQuery(firebase, userId, where('shift.date', '<', dateBefore));
+  return fetchPage(responsesQuery, { orderFields: ['shift.date'], direction: 'desc', cursor });
 }
 
 /** Returns `{ shiftIds, skipped }`, and rejects with the first reason if every shift was skipped. */
@@ -20,4 +24,8 @@ export async function respondToShifts(firebase, input) {
     throw new ReasonError(result.skipped[0].reason, `respondToShifts skipped all of shiftIds=${input.shiftIds}`);
   }
   return result;
+}
+
+export function withdrawResponses(firebase, input) {
+  return callFunction(firebase, 'withdrawResponses', input);
 }

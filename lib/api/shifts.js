@@ -1,8 +1,9 @@
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 
-import { fetchRecords, watchRecord, watchRecords } from './records.js';
+import { fetchPage, fetchRecords, watchRecord, watchRecords } from './records.js';
+import { callFunction } from './requests.js';
 
-function createShiftsQuery(firebase, ...constraints) {
+export function createShiftsQuery(firebase, ...constraints) {
   return query(collection(firebase.firestore, 'shifts'), ...constraints);
 }
 
@@ -10,9 +11,26 @@ export function watchShift(firebase, shiftId, observer) {
   return watchRecord(doc(firebase.firestore, 'shifts', shiftId), observer);
 }
 
+/** The filters on `status` and `organisationId` let the rules allow this for everyone who may see the offer. */
+export function watchOpenSeriesShifts(firebase, { posterId, organisationId, seriesId }, observer) {
+  const shiftsQuery = createShiftsQuery(
+    firebase,
+    where('posterId', '==', posterId),
+    where('seriesId', '==', seriesId),
+    where('organisationId', '==', organisationId),
+    where('status', '==', 'open'),
+  );
+  return watchRecords(shiftsQuery, observer);
+}
+
 export function watchPostedShifts(firebase, { userId, dateFrom }, observer) {
   const shiftsQuery = createShiftsQuery(firebase, where('posterId', '==', userId), where('date', '>=', dateFrom));
   return watchRecords(shiftsQuery, observer);
+}
+
+export function fetchPostedHistoryPage(firebase, { userId, dateBefore }, cursor) {
+  const shiftsQuery = createShiftsQuery(firebase, where('posterId', '==', userId), where('date', '<', dateBefore));
+  return fetchPage(shiftsQuery, { orderFields: ['date'], direction: 'desc', cursor });
 }
 
 /** Returns the shift that the user posted most recently outside any organisation, or null. */
@@ -27,4 +45,12 @@ export async function fetchLastPostedShift(firebase, userId) {
     ),
   );
   return shift ?? null;
+}
+
+export function updateShifts(firebase, input) {
+  return callFunction(firebase, 'updateShifts', input);
+}
+
+export function cancelShifts(firebase, input) {
+  return callFunction(firebase, 'cancelShifts', input);
 }

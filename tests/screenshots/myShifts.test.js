@@ -1,4 +1,39 @@
+import { clickButton, clickControl } from '../support/browser.js';
 import { defineScene } from '../support/scenes.js';
 
-defineScene('MyShifts', { userId: 'marieke', path: 'my-shifts', expectedText: '3 reacties' });
+const POSTED_SCENE = { userId: 'marieke', path: 'my-shifts' };
+
+async function selectAllShifts(page) {
+  await clickButton(page, 'Selecteren');
+  await clickButton(page, 'Alles');
+}
+
+defineScene('MyShifts', { ...POSTED_SCENE, expectedText: '3 reacties' });
+defineScene('MyShifts-series', {
+  ...POSTED_SCENE,
+  prepare: (page) => clickButton(page, /Reeks van 10/),
+  expectedText: 'Reeks toewijzen',
+});
+defineScene('MyShifts-selection', {
+  ...POSTED_SCENE,
+  prepare: async (page) => {
+    await selectAllShifts(page);
+    await clickControl(page, 'checkbox', /^Zaterdag/);
+  },
+  expectedText: 'overgeslagen',
+});
 defineScene('MyShifts-responded', { userId: 'sanne', path: 'my-shifts', expectedText: 'Toegewezen aan jou' });
+defineScene('MyShifts-empty', { userId: 'noor', path: 'my-shifts?segment=posted', expectedText: 'Nog geen diensten' });
+for (const [sheetName, buttonName, expectedText] of [
+  ['EditShiftsSheet', /diensten wijzigen$/, 'Alleen wat je aanpast'],
+  ['CancelShiftsSheet', 'Diensten annuleren', 'rekenen op dit werk'],
+]) {
+  defineScene(sheetName, {
+    ...POSTED_SCENE,
+    prepare: async (page) => {
+      await selectAllShifts(page);
+      await clickButton(page, buttonName);
+    },
+    expectedText,
+  });
+}

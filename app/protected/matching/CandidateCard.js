@@ -1,37 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CoverageBar } from '../../../components/CoverageBar.js';
-import { Avatar, Button, Card, Column, Row, Text } from '../../../components/ui/index.js';
+import { Avatar, Button, Card, Column, Row, Text, Touchable } from '../../../components/ui/index.js';
+import { useWorkedShiftCount } from '../../../hooks/matching.js';
 import { formatTimeAgo, formatTimeRange } from '../../../lib/format/dates.js';
 import { joinDetails } from '../../../lib/format/text.js';
+import { useUserId } from '../../../providers/SessionProvider.js';
 
-/** One response with its coverage. Without `onMatch` it has no Match button. */
-export function CandidateCard({ candidate, shift, now, onMatch }) {
+/** One response with its coverage. `children` is the button beside Chat. */
+export function CandidateCard({ candidate, shift, now, children }) {
   const { t } = useTranslation();
-  const { userName, userPlaceName, coveredPeriod, hasFullCoverage, message } = candidate;
-  const partialTimes = coveredPeriod && !hasFullCoverage && formatTimeRange(coveredPeriod);
+  const navigation = useNavigation();
+  const viewerId = useUserId();
+  const { userId, userName, userPlaceName, coveredPeriod, hasFullCoverage, message } = candidate;
+  const shiftCount = useWorkedShiftCount({ posterId: viewerId, locumId: userId });
+  const detail = joinDetails(
+    userPlaceName,
+    coveredPeriod && !hasFullCoverage && formatTimeRange(coveredPeriod),
+    shiftCount > 0 && t('responses.workedBefore', { shiftCount }),
+  );
 
   return (
-    <Card>
-      <Row gap="md">
-        <Avatar name={userName} />
-        <Column fills>
-          <Text variant="rowTitle">{userName}</Text>
-          <Text variant="detail">{joinDetails(userPlaceName, partialTimes)}</Text>
-        </Column>
-        <Text variant="detail">{formatTimeAgo(candidate.createdAt, now)}</Text>
-      </Row>
+    <Card gap="sm">
+      <Touchable onPress={() => navigation.navigate('Colleague', { userId })}>
+        <Row gap="md">
+          <Avatar name={userName} />
+          <Column fills>
+            <Row justify="space-between" align="flex-start">
+              <Text variant="rowTitle">{userName}</Text>
+              <Text variant="detail">{formatTimeAgo(candidate.createdAt, now)}</Text>
+            </Row>
+            <Text variant="detail">{detail}</Text>
+          </Column>
+        </Row>
+      </Touchable>
       <CoverageBar shift={shift} coveredPeriod={coveredPeriod} />
       {Boolean(message) && <Text>{message}</Text>}
-      {onMatch && (
-        <Button
-          variant={hasFullCoverage ? 'primary' : 'tinted'}
-          label={t('responses.match')}
-          accessibilityLabel={t('responses.matchTo', { name: userName })}
-          onPress={onMatch}
-          requiresNetwork
-        />
-      )}
+      <Row wraps>
+        {userId !== viewerId && (
+          <Button
+            variant="secondary"
+            icon="message-circle"
+            label={t('responses.chat')}
+            accessibilityLabel={t('responses.chatWith', { name: userName })}
+            onPress={() => navigation.navigate('Thread', { userId, shiftId: shift.id })}
+            fills={!children}
+          />
+        )}
+        {children}
+      </Row>
     </Card>
   );
 }

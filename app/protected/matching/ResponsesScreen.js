@@ -1,100 +1,57 @@
-import { Fragment } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Badge,
-  Button,
-  EmptyView,
-  QueryView,
-  RoundButton,
-  Screen,
-  ScrollContent,
-  SectionTitle,
-  StackHeader,
-} from '../../../components/ui/index.js';
-import { groupByKey } from '../../../functions/domain/arrays.js';
-import { rankCandidates } from '../../../functions/domain/responses.js';
-import { getEffectiveStatus } from '../../../functions/domain/shifts.js';
+import { MenuSheet, QueryView, RoundButton, Screen, StackHeader } from '../../../components/ui/index.js';
+import { useShiftActions } from '../../../components/useShiftActions.js';
 import { combineQueries } from '../../../hooks/combineQueries.js';
 import { useShiftResponses } from '../../../hooks/matching.js';
 import { useShift } from '../../../hooks/shifts.js';
-import { useNow } from '../../../hooks/useNow.js';
-import { formatDate, formatTimeRange } from '../../../lib/format/dates.js';
-import { joinDetails } from '../../../lib/format/text.js';
+import { formatShiftSpan } from '../../../lib/format/shifts.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
-import { CandidateCard } from './CandidateCard.js';
-import { MatchSheet } from './MatchSheet.js';
+import { CandidateList } from './CandidateList.js';
 
-const TONES_BY_SECTION = { matched: 'success', full: 'success', partial: 'warning', declined: 'neutral' };
-
-function getSection({ status, hasFullCoverage }) {
-  if (status !== 'sent') {
-    return status;
-  }
-  return hasFullCoverage ? 'full' : 'partial';
-}
-
-function CandidateSections({ shift, responses }) {
+function ShiftMenuButton({ shift }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { openSheet } = useSheets();
-  const now = useNow();
-  const isOpen = getEffectiveStatus(shift, now) === 'open';
-  const candidatesBySection = groupByKey(rankCandidates(responses, shift), getSection);
-  const sections = Object.keys(TONES_BY_SECTION).filter((section) => candidatesBySection.has(section));
-
-  return sections.map((section) => (
-    <Fragment key={section}>
-      <SectionTitle title={t(`responses.sections.${section}`)}>
-        <Badge label={candidatesBySection.get(section).length} tone={TONES_BY_SECTION[section]} />
-      </SectionTitle>
-      {candidatesBySection.get(section).map((candidate) => (
-        <CandidateCard
-          key={candidate.id}
-          candidate={candidate}
-          shift={shift}
-          now={now}
-          onMatch={
-            isOpen && candidate.status === 'sent' ? () => openSheet(MatchSheet, { shift, candidate }) : undefined
-          }
-        />
-      ))}
-    </Fragment>
-  ));
+  const detailItem = {
+    icon: 'info',
+    title: t('responses.viewShift'),
+    onPress: () => navigation.navigate('ShiftDetail', { shiftId: shift.id }, { pop: true }),
+  };
+  const menuProps = {
+    overline: formatShiftSpan([shift]),
+    title: shift.practiceName,
+    items: [detailItem, ...useShiftActions(shift)],
+  };
+  return (
+    <RoundButton
+      icon="more-horizontal"
+      label={t('common.moreActions')}
+      onPress={() => openSheet(MenuSheet, menuProps)}
+    />
+  );
 }
 
-export function ResponsesScreen({ navigation, route }) {
+export function ResponsesScreen({ route }) {
   const { t } = useTranslation();
-  const { shiftId } = route.params;
-  const query = combineQueries({ shift: useShift(shiftId), responses: useShiftResponses(shiftId) });
-  const shift = query.data?.shift;
+  const shiftQuery = useShift(route.params.shiftId);
+  const shift = shiftQuery.data;
+  const query = combineQueries({ shift: shiftQuery, responses: useShiftResponses(shift) });
   const responses = query.data?.responses.filter((response) => response.status !== 'withdrawn') ?? [];
-
-  function openShiftDetail() {
-    navigation.navigate('ShiftDetail', { shiftId }, { pop: true });
-  }
 
   const header = (
     <StackHeader
-      overline={shift && joinDetails(formatDate(shift.date), formatTimeRange(shift))}
+      overline={shift && formatShiftSpan([shift])}
       title={responses.length > 0 ? t('common.responseCount', { count: responses.length }) : t('responses.title')}
     >
-      <RoundButton icon="info" label={t('responses.viewShift')} onPress={openShiftDetail} />
+      {query.data && <ShiftMenuButton shift={shift} />}
     </StackHeader>
   );
-  const empty = (
-    <EmptyView icon="users" title={t('common.noResponses')} message={t('responses.emptyMessage')}>
-      <Button variant="secondary" label={t('responses.viewShift')} onPress={openShiftDetail} />
-    </EmptyView>
-  );
-
   return (
     <Screen header={header} query={query}>
-      <QueryView query={{ ...query, data: shift }}>
-        {() => (
-          <ScrollContent query={query}>
-            {responses.length > 0 ? <CandidateSections shift={shift} responses={responses} /> : empty}
-          </ScrollContent>
-        )}
+      <QueryView query={shift ? query : shiftQuery}>
+        {() => <CandidateList shift={shift} responses={responses} query={query} />}
       </QueryView>
     </Screen>
   );

@@ -1,45 +1,50 @@
-import { useTranslation } from 'react-i18next';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
 
-import { Button, QueryView, Screen, ScreenHeader, SegmentedControl } from '../../../components/ui/index.js';
-import { useAccount, useProfile } from '../../../hooks/account.js';
+import { QueryView, Screen } from '../../../components/ui/index.js';
+import { useAccount } from '../../../hooks/account.js';
 import { useOwnResponses } from '../../../hooks/ownResponses.js';
-import { usePostedShifts } from '../../../hooks/postedShifts.js';
+import { useLastPostedShift, usePostedShifts } from '../../../hooks/postedShifts.js';
+import { useBackButton } from '../../../hooks/useBackButton.js';
+import { MyShiftsHeader, SEGMENTS } from './MyShiftsHeader.js';
 import { PostedList } from './PostedList.js';
 import { RespondedList } from './RespondedList.js';
+import { ShiftSelection } from './ShiftSelection.js';
+import { useSeriesExpansion } from './useSeriesExpansion.js';
 
-const SEGMENTS = ['posted', 'responded'];
-
+/** Takes the params `segment`, and `seriesId` for a series to show expanded. */
 export function MyShiftsScreen({ navigation, route }) {
-  const { t } = useTranslation();
-  const account = useAccount();
-  const { data: profile } = useProfile(account.id);
-  const defaultSegment = account.role === 'locum' ? 'responded' : 'posted';
+  const defaultSegment = useAccount().role === 'locum' ? 'responded' : 'posted';
   const segment = SEGMENTS.includes(route.params?.segment) ? route.params.segment : defaultSegment;
-  const query = { posted: usePostedShifts(), responded: useOwnResponses() }[segment];
+  const postedQuery = usePostedShifts();
+  const respondedQuery = useOwnResponses();
+  const query = segment === 'posted' ? postedQuery : respondedQuery;
+  const getExpansion = useSeriesExpansion(route.params?.seriesId);
+  // Keeps the template of New shift current, so that its form opens at once.
+  useLastPostedShift();
 
-  const header = (
-    <>
-      <ScreenHeader overline={profile?.practiceName ?? account.name} title={t('tabs.MyShifts')}>
-        <Button
-          icon="plus"
-          label={t('newShift.title')}
-          onPress={() => navigation.navigate('NewShift')}
-          isPill
-          requiresNetwork
-        />
-      </ScreenHeader>
-      <SegmentedControl
-        options={SEGMENTS.map((value) => ({ value, label: t(`myShifts.${value}`) }))}
-        value={segment}
-        onChange={(value) => navigation.setParams({ segment: value })}
-      />
-    </>
-  );
+  const [initialSelectedIds, setInitialSelectedIds] = useState(null);
+  const isSelecting = initialSelectedIds !== null;
+  const startSelection = (shifts) => setInitialSelectedIds(shifts.map((shift) => shift.id));
+  const endSelection = () => setInitialSelectedIds(null);
+  useBackButton(useIsFocused() && isSelecting, endSelection);
+  useLayoutEffect(() => {
+    navigation.setOptions({ isTabBarHidden: isSelecting });
+  }, [navigation, isSelecting]);
 
+  if (isSelecting) {
+    return <ShiftSelection query={postedQuery} initialIds={initialSelectedIds} onClose={endSelection} />;
+  }
   return (
-    <Screen header={header} query={query}>
+    <Screen header={<MyShiftsHeader segment={segment} />} query={query}>
       <QueryView query={query}>
-        {() => (segment === 'posted' ? <PostedList query={query} /> : <RespondedList query={query} />)}
+        {(records) =>
+          segment === 'posted' ? (
+            <PostedList shifts={records} getExpansion={getExpansion} onSelect={startSelection} />
+          ) : (
+            <RespondedList responses={records} getExpansion={getExpansion} />
+          )
+        }
       </QueryView>
     </Screen>
   );

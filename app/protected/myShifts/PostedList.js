@@ -1,63 +1,80 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ShiftCard } from '../../../components/ShiftCard.js';
-import { Badge, Button, EmptyView, SectionTitle, StatPanel, VirtualList } from '../../../components/ui/index.js';
-import { comparePeriods } from '../../../functions/domain/periods.js';
+import { Badge, Button, EmptyView, SectionTitle, StatPanel } from '../../../components/ui/index.js';
 import { getEffectiveStatus } from '../../../functions/domain/shifts.js';
+import { usePostedHistory } from '../../../hooks/postedShifts.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { SHIFT_STATUS_TONES } from '../../../lib/design/shiftStyles.js';
-import { formatDateTitle } from '../../../lib/format/dates.js';
-import { buildSectionItems } from './buildSectionItems.js';
+import { buildSectionItems, mergeWithHistory } from './buildSectionItems.js';
+import { HistoryList } from './HistoryList.js';
+import { PostedSeriesCard } from './PostedSeriesCard.js';
+import { PostedShiftCard } from './PostedShiftCard.js';
+import { SELECTABLE_STATUSES } from './ShiftSelection.js';
 
 const SECTIONS = ['open', 'filled', 'cancelled', 'past'];
 
-function ProgressBadge({ shift, status }) {
+function PostedStats({ openShifts, filledShifts }) {
   const { t } = useTranslation();
-  if (shift.matchedUserName) {
-    return <Badge tone="success" icon="check" label={shift.matchedUserName} />;
-  }
-  if (status !== 'open') {
-    return null;
-  }
-  return shift.responseCount > 0 ? (
-    <Badge tone="info" icon="users" label={t('common.responseCount', { count: shift.responseCount })} />
-  ) : (
-    <Badge label={t('common.noResponses')} />
-  );
-}
-
-export function PostedList({ query }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const now = useNow();
-  const shifts = [...query.data].sort(comparePeriods);
-  const openShifts = shifts.filter((shift) => getEffectiveStatus(shift, now) === 'open');
   const stats = [
     { label: t('shiftStatuses.open'), value: openShifts.length },
     { label: t('myShifts.responses'), value: openShifts.reduce((total, shift) => total + shift.responseCount, 0) },
-    {
-      label: t('shiftStatuses.filled'),
-      value: shifts.filter((shift) => getEffectiveStatus(shift, now) === 'filled').length,
-    },
+    { label: t('shiftStatuses.filled'), value: filledShifts.length },
   ];
+  return <StatPanel stats={stats} />;
+}
 
-  function renderItem({ itemType, section, count, record: shift }) {
-    if (itemType === 'heading') {
+/** `onSelect(shifts)` starts multi-select with those shifts ticked. */
+export function PostedList({ shifts, getExpansion, onSelect }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const historyQuery = usePostedHistory();
+  const getSection = (shift) => getEffectiveStatus(shift, now);
+  const items = buildSectionItems(mergeWithHistory(shifts, historyQuery.data), { sections: SECTIONS, getSection });
+  const openShifts = shifts.filter((shift) => getSection(shift) === 'open');
+  const filledShifts = shifts.filter((shift) => getSection(shift) === 'filled');
+
+  function openShift(shift) {
+    const hasCandidates = getSection(shift) === 'open' && shift.responseCount > 0;
+    navigation.navigate(hasCandidates ? 'Responses' : 'ShiftDetail', { shiftId: shift.id });
+  }
+
+  function renderHeading({ section, count }, hasSelectButton) {
+    return (
+      <SectionTitle title={t(`myShifts.postedSections.${section}`)}>
+        {hasSelectButton && (
+          <Button variant="link" label={t('myShifts.selection.start')} onPress={() => onSelect([])} />
+        )}
+        {!hasSelectButton && section !== 'past' && <Badge label={count} tone={SHIFT_STATUS_TONES[section]} />}
+      </SectionTitle>
+    );
+  }
+
+  function renderItem(item, index) {
+    const isSelectable = SELECTABLE_STATUSES.includes(item.section);
+    if (item.itemType === 'heading') {
+      return renderHeading(item, isSelectable && index === 0);
+    }
+    if (item.itemType === 'shift') {
       return (
-        <SectionTitle title={t(`shiftStatuses.${section}`)}>
-          <Badge label={count} tone={SHIFT_STATUS_TONES[section]} />
-        </SectionTitle>
+        <PostedShiftCard
+          shift={item.shift}
+          status={item.section}
+          onPress={() => openShift(item.shift)}
+          onLongPress={isSelectable ? () => onSelect([item.shift]) : undefined}
+        />
       );
     }
-    const routeName = section === 'open' && shift.responseCount > 0 ? 'Responses' : 'ShiftDetail';
+    const filledCount = filledShifts.filter((shift) => shift.seriesId === item.shifts[0].seriesId).length;
     return (
-      <ShiftCard
-        shift={shift}
-        title={formatDateTitle(shift.date)}
-        detail={shift.placeName}
-        badges={<ProgressBadge shift={shift} status={section} />}
-        onPress={() => navigation.navigate(routeName, { shiftId: shift.id })}
+      <PostedSeriesCard
+        {...getExpansion(item)}
+        shifts={item.shifts}
+        status={item.section}
+        filledCount={item.section === 'open' ? filledCount : 0}
+        onOpenShift={openShift}
+        onSelect={isSelectable ? onSelect : undefined}
       />
     );
   }
@@ -68,11 +85,11 @@ export function PostedList({ query }) {
     </EmptyView>
   );
   return (
-    <VirtualList
-      items={buildSectionItems(shifts, SECTIONS, (shift) => getEffectiveStatus(shift, now))}
+    <HistoryList
+      items={items}
       renderItem={renderItem}
-      query={query}
-      header={shifts.length > 0 && <StatPanel stats={stats} />}
+      historyQuery={historyQuery}
+      header={items.length > 0 && <PostedStats openShifts={openShifts} filledShifts={filledShifts} />}
       empty={empty}
     />
   );

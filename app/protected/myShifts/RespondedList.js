@@ -1,44 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ResponseStatusBadge } from '../../../components/ShiftBadges.js';
-import { ShiftCard } from '../../../components/ShiftCard.js';
-import { Badge, Button, EmptyView, SectionTitle, VirtualList } from '../../../components/ui/index.js';
-import { comparePeriods, hasEnded } from '../../../functions/domain/periods.js';
+import { Badge, Button, EmptyView, SectionTitle } from '../../../components/ui/index.js';
+import { hasEnded } from '../../../functions/domain/periods.js';
+import { useMatchedShifts, useRespondedHistory } from '../../../hooks/ownResponses.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { formatDateTitle } from '../../../lib/format/dates.js';
-import { joinDetails } from '../../../lib/format/text.js';
-import { buildSectionItems } from './buildSectionItems.js';
+import { buildSectionItems, mergeWithHistory } from './buildSectionItems.js';
+import { HistoryList } from './HistoryList.js';
+import { RespondedSeriesCard, RespondedShiftCard } from './RespondedCards.js';
 
-const TONES_BY_SECTION = { matched: 'success', sent: 'info', closed: 'neutral' };
+const SECTIONS = ['matched', 'sent', 'closed', 'past'];
+const TONES_BY_ACTIVE_STATUS = { matched: 'success', sent: 'info' };
 
-function getSection(response, now) {
-  return response.status in TONES_BY_SECTION && !hasEnded(response.shift, now) ? response.status : 'closed';
+/** Returns the shift of `response` with `responseStatus`. A matched one also has the address for its calendar event. */
+function getRespondedShift({ shift, shiftId, posterId, seriesId, status }, matchedShifts) {
+  const matchedShift = matchedShifts.find(({ id }) => id === shiftId);
+  return { ...matchedShift, ...shift, id: shiftId, posterId, seriesId, responseStatus: status };
 }
 
-export function RespondedList({ query }) {
+export function RespondedList({ responses, getExpansion }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const responses = [...query.data].sort((left, right) => comparePeriods(left.shift, right.shift));
+  const historyQuery = useRespondedHistory();
+  const matchedShifts = useMatchedShifts();
+  const shifts = mergeWithHistory(responses, historyQuery.data).map((response) =>
+    getRespondedShift(response, matchedShifts),
+  );
 
-  function renderItem({ itemType, section, count, record: response }) {
-    if (itemType === 'heading') {
+  function getSection(shift) {
+    if (hasEnded(shift, now)) {
+      return 'past';
+    }
+    return shift.responseStatus in TONES_BY_ACTIVE_STATUS ? shift.responseStatus : 'closed';
+  }
+
+  function renderItem(item) {
+    if (item.itemType === 'heading') {
+      const tone = TONES_BY_ACTIVE_STATUS[item.section];
       return (
-        <SectionTitle title={t(`myShifts.responseSections.${section}`)}>
-          <Badge label={count} tone={TONES_BY_SECTION[section]} />
+        <SectionTitle title={t(`myShifts.responseSections.${item.section}`)}>
+          {tone && <Badge label={item.count} tone={tone} />}
         </SectionTitle>
       );
     }
-    const { shift, shiftId, status } = response;
-    return (
-      <ShiftCard
-        shift={shift}
-        title={formatDateTitle(shift.date)}
-        detail={joinDetails(shift.practiceName, shift.placeName)}
-        badges={<ResponseStatusBadge status={status} />}
-        onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
-      />
+    return item.itemType === 'series' ? (
+      <RespondedSeriesCard {...getExpansion(item)} shifts={item.shifts} section={item.section} />
+    ) : (
+      <RespondedShiftCard shift={item.shift} section={item.section} />
     );
   }
 
@@ -48,10 +57,10 @@ export function RespondedList({ query }) {
     </EmptyView>
   );
   return (
-    <VirtualList
-      items={buildSectionItems(responses, Object.keys(TONES_BY_SECTION), (response) => getSection(response, now))}
+    <HistoryList
+      items={buildSectionItems(shifts, { sections: SECTIONS, getSection })}
       renderItem={renderItem}
-      query={query}
+      historyQuery={historyQuery}
       empty={empty}
     />
   );

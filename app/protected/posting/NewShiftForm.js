@@ -1,46 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ShiftTimeFields } from '../../../components/ShiftTimeFields.js';
 import { ShiftTypeChips } from '../../../components/ShiftTypeChips.js';
 import {
   ActionBar,
   DiscardGuard,
-  FieldFrame,
   ListCard,
   ListRow,
-  MonthCalendar,
-  Row,
   ScrollContent,
   showSuccessToast,
   SubmitButton,
-  TimeField,
 } from '../../../components/ui/index.js';
-import { getToday } from '../../../functions/domain/amsterdamTime.js';
-import { toggleItem } from '../../../functions/domain/arrays.js';
-import { getMonth } from '../../../functions/domain/dates.js';
-import { getLatestAllowedDate, sumDurationMinutes } from '../../../functions/domain/periods.js';
+import { sumDurationMinutes } from '../../../functions/domain/periods.js';
 import { createNewShiftSchema } from '../../../functions/domain/schemas/newShift.js';
 import { DEFAULT_TIMES_BY_TYPE } from '../../../functions/domain/shifts.js';
 import { useCreateShifts } from '../../../hooks/postedShifts.js';
+import { useRequestPush } from '../../../hooks/push.js';
 import { useForm } from '../../../hooks/useForm.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { getErrorReason } from '../../../lib/api/errors.js';
 import { formatDateRange } from '../../../lib/format/dates.js';
 import { formatDuration } from '../../../lib/format/numbers.js';
 import { formatPlace } from '../../../lib/format/places.js';
 import { joinDetails } from '../../../lib/format/text.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { LocationSheet } from './LocationSheet.js';
+import { ShiftDatesField } from './ShiftDatesField.js';
 import { TermsSheet } from './TermsSheet.js';
 
-function getSelectionSummary(t, { dates, start, end }) {
-  if (dates.length === 0) {
+function getSelectionSummary(t, periods) {
+  if (periods.length === 0) {
     return { title: t('newShift.noDates') };
   }
-  const minutes = sumDurationMinutes(dates.map((date) => ({ date, start, end })));
   return {
-    title: joinDetails(t('common.dayCount', { count: dates.length }), formatDuration(minutes)),
-    detail: formatDateRange(dates[0], dates.at(-1)),
+    title: joinDetails(t('common.dayCount', { count: periods.length }), formatDuration(sumDurationMinutes(periods))),
+    detail: formatDateRange(periods[0].date, periods.at(-1).date),
   };
 }
 
@@ -48,24 +43,37 @@ export function NewShiftForm({ initialValues }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openSheet } = useSheets();
-  const now = useNow();
-  const [month, setMonth] = useState(getMonth(getToday(now)));
   const createShifts = useCreateShifts();
+  const requestPush = useRequestPush();
+  const form = useForm({ initialValues, schema: createNewShiftSchema(useNow()), onSubmit: postShifts });
+  const { values } = form;
+  const periods = values.dates.map((date) => ({ date, start: values.start, end: values.end }));
+  const isPosting = createShifts.isPending || createShifts.isSuccess;
 
-  function handleSuccess(shiftIds) {
-    showSuccessToast(t('newShift.posted', { count: shiftIds.length }));
-    navigation.popTo('Home', { screen: 'MyShifts', params: { segment: 'posted' } });
+  function postShifts(validValues) {
+    createShifts.mutate({ values: validValues }, { onSuccess: showPostedShifts, onError: deselectPostedDates });
   }
 
-  const form = useForm({
-    initialValues,
-    schema: createNewShiftSchema(now),
-    onSubmit: (values) => createShifts.mutate({ values }, { onSuccess: handleSuccess }),
-  });
-  const { values } = form;
+  function showPostedShifts(shiftIds) {
+    showSuccessToast(t('newShift.posted', { count: shiftIds.length }));
+    requestPush();
+    navigation.popTo('Home', { screen: 'MyShifts', params: { segment: 'posted', seriesId: shiftIds[0] } });
+  }
+
+  function deselectPostedDates(error) {
+    if (getErrorReason(error) === 'EARLIER_ATTEMPT_POSTED') {
+      mergeValues({ dates: values.dates.filter((date) => !error.details.dates.includes(date)) });
+      createShifts.renewFormId();
+    }
+  }
 
   function mergeValues(changes) {
     form.setValues((current) => ({ ...current, ...changes }));
+  }
+
+  function changeType(type) {
+    const { start, end } = type === initialValues.type ? initialValues : DEFAULT_TIMES_BY_TYPE[type];
+    mergeValues({ type, start, end });
   }
 
   function openLocationSheet() {
@@ -76,25 +84,9 @@ export function NewShiftForm({ initialValues }) {
     <>
       <DiscardGuard hasChanges={form.dirty} mutation={createShifts} />
       <ScrollContent>
-        <ShiftTypeChips
-          role="radio"
-          selectedTypes={[values.type]}
-          onPress={(type) => mergeValues({ type, ...DEFAULT_TIMES_BY_TYPE[type] })}
-        />
-        <FieldFrame error={form.getFieldError('dates')}>
-          <MonthCalendar
-            month={month}
-            onMonthChange={setMonth}
-            minDate={getToday(now)}
-            maxDate={getLatestAllowedDate(now)}
-            selectedDates={values.dates}
-            onDayPress={(date) => mergeValues({ dates: toggleItem(values.dates, date).sort() })}
-          />
-        </FieldFrame>
-        <Row gap="md" align="flex-start">
-          <TimeField {...form.bindField('start')} label={t('common.start')} fills />
-          <TimeField {...form.bindField('end')} label={t('common.end')} fills />
-        </Row>
+        <ShiftTypeChips role="radio" selectedTypes={[values.type]} onPress={changeType} />
+        <ShiftDatesField {...form.bindField('dates')} periods={isPosting ? [] : periods} />
+        <ShiftTimeFields form={form} />
         <ListCard>
           <ListRow
             icon="map-pin"
@@ -111,9 +103,9 @@ export function NewShiftForm({ initialValues }) {
           />
         </ListCard>
       </ScrollContent>
-      <ActionBar {...getSelectionSummary(t, values)} error={createShifts.error}>
+      <ActionBar {...getSelectionSummary(t, periods)} error={createShifts.error}>
         <SubmitButton
-          label={t('newShift.submit', { count: Math.max(values.dates.length, 1) })}
+          label={t('newShift.submit', { count: Math.max(periods.length, 1) })}
           mutation={createShifts}
           onPress={values.practiceName ? form.submitForm : openLocationSheet}
         />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet, TextField } from '../../../components/ui/index.js';
+import { ShiftTermsFields } from '../../../components/ShiftTermsFields.js';
+import { Button, Sheet } from '../../../components/ui/index.js';
 import { shiftTermsSchema } from '../../../functions/domain/schemas/newShift.js';
 import { useForm } from '../../../hooks/useForm.js';
 
@@ -22,18 +23,7 @@ export function TermsSheet({ values: { rateText, notes }, onApply, onClose }) {
       hasChanges={form.dirty}
       onClose={onClose}
     >
-      <TextField
-        {...form.bindField('rateText')}
-        label={t('newShift.rate')}
-        placeholder={t('newShift.ratePlaceholder')}
-        returnKeyType="done"
-      />
-      <TextField
-        {...form.bindField('notes')}
-        label={t('newShift.notes')}
-        placeholder={t('newShift.notesPlaceholder')}
-        multiline
-      />
+      <ShiftTermsFields form={form} />
     </Sheet>
   );
 }

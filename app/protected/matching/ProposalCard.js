@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, InlineAlert, Text } from '../../../components/ui/index.js';
+import { formatShiftDates } from '../../../lib/format/shifts.js';
+import { capitaliseText } from '../../../lib/format/text.js';
+import { PlanLocumRow } from './PlanLocumRow.js';
+
+function formatHeadline(t, { dayCount, size, locumCount }) {
+  if (dayCount === 0) {
+    return t('seriesPlan.nobody');
+  }
+  const days =
+    dayCount === size ? t('seriesPlan.allDays', { count: size }) : t('myShifts.seriesPart', { dayCount, size });
+  return t('seriesPlan.headline', { days, locums: t('seriesPlan.locumCount', { count: locumCount }) });
+}
+
+/** `seriesPlan` comes from `useSeriesPlan`. */
+export function ProposalCard({ shifts, seriesPlan: { plan, locums, isEdited, resetPlan }, onLocumPress }) {
+  const { t } = useTranslation();
+  const plannedLocums = locums.filter((locum) => locum.planned.length > 0);
+  const openShifts = shifts.filter((shift) => !plan.some((candidate) => candidate.shiftId === shift.id));
+
+  return (
+    <Card isLarge isSelected>
+      <Column>
+        <Text variant="overline" color="brand">
+          {isEdited ? t('seriesPlan.edited') : t('seriesPlan.proposal')}
+        </Text>
+        <Text variant="section" role="heading" aria-live="polite">
+          {formatHeadline(t, { dayCount: plan.length, size: shifts.length, locumCount: plannedLocums.length })}
+        </Text>
+      </Column>
+      {plannedLocums.map((locum) => (
+        <PlanLocumRow key={locum.id} locum={locum} shifts={shifts} onPress={onLocumPress} />
+      ))}
+      {openShifts.length > 0 && (
+        <InlineAlert
+          tone="warning"
+          message={t('seriesPlan.staysOpen', {
+            count: openShifts.length,
+            dates: capitaliseText(formatShiftDates(openShifts)),
+          })}
+        />
+      )}
+      {isEdited && <Button variant="link" icon="rotate-ccw" label={t('seriesPlan.reset')} onPress={resetPlan} />}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ResponseStatusBadge } from '../../../components/ShiftBadges.js';
+import { ShiftCard } from '../../../components/ShiftCard.js';
+import { Badge, Button } from '../../../components/ui/index.js';
+import { useAddToCalendar } from '../../../components/useAddToCalendar.js';
+import { WithdrawSheet } from '../../../components/WithdrawSheet.js';
+import { formatDateTitle } from '../../../lib/format/dates.js';
+import { joinDetails } from '../../../lib/format/text.js';
+import { useSheets } from '../../../providers/SheetProvider.js';
+import { SeriesCard } from './SeriesCard.js';
+
+function CalendarButton({ shifts, ...buttonProps }) {
+  const { t } = useTranslation();
+  const calendar = useAddToCalendar();
+  return (
+    <Button
+      label={t('addToCalendar.add')}
+      isLoading={calendar.isPending}
+      onPress={() => calendar.addShifts(shifts)}
+      {...buttonProps}
+    />
+  );
+}
+
+/** A response that is still `sent` when its shift ends is declined by the nightly job, and shown so at once. */
+function OutcomeBadge({ status, section }) {
+  const { t } = useTranslation();
+  if (section === 'past' && status === 'matched') {
+    return <Badge tone="success" icon="check" label={t('myShifts.worked')} />;
+  }
+  return <ResponseStatusBadge status={section === 'past' && status === 'sent' ? 'declined' : status} />;
+}
+
+export function RespondedShiftCard({ shift, section }) {
+  const navigation = useNavigation();
+  const isMatched = section === 'matched';
+  return (
+    <ShiftCard
+      shift={shift}
+      title={formatDateTitle(shift.date)}
+      detail={joinDetails(shift.practiceName, shift.placeName)}
+      badges={!isMatched && <OutcomeBadge status={shift.responseStatus} section={section} />}
+      action={isMatched && <CalendarButton variant="link" shifts={[shift]} />}
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+    />
+  );
+}
+
+export function RespondedSeriesCard({ shifts, section, ...expansion }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openSheet } = useSheets();
+  const buttonsBySection = {
+    matched: <CalendarButton variant="tinted" icon="calendar" shifts={shifts} fills />,
+    sent: (
+      <Button
+        variant="secondary"
+        label={t('myShifts.withdrawAll')}
+        onPress={() => openSheet(WithdrawSheet, { shifts })}
+        requiresNetwork
+        fills
+      />
+    ),
+  };
+
+  return (
+    <SeriesCard
+      {...expansion}
+      shifts={shifts}
+      detail={joinDetails(shifts[0].practiceName, shifts[0].placeName)}
+      badges={<Badge icon="layers" label={t('common.dayCount', { count: shifts.length })} />}
+      buttons={buttonsBySection[section]}
+      getRowProps={(shift) => ({
+        trailing: section === 'closed' && <ResponseStatusBadge status={shift.responseStatus} />,
+        onPress: () => navigation.navigate('ShiftDetail', { shiftId: shift.id }),
+      })}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ShiftCard } from '../../../components/ShiftCard.js';
+import { Column, Icon, ListCard, ListRow, Row } from '../../../components/ui/index.js';
+import { SPACE } from '../../../lib/design/dimensions.js';
+import { formatDateTitle, formatTimeRange } from '../../../lib/format/dates.js';
+import { formatShiftSpan } from '../../../lib/format/shifts.js';
+import { useAppearance } from '../../../providers/AppearanceProvider.js';
+
+/** One card for `shifts` that expands to `buttons` and a row per date. `getRowProps(shift)` completes each row. */
+export function SeriesCard({ shifts, isExpanded, onToggle, buttons, getRowProps, ...cardProps }) {
+  const { t } = useTranslation();
+  const { colors } = useAppearance();
+  const hasMixedTimes = new Set(shifts.map(formatTimeRange)).size > 1;
+
+  return (
+    <Column gap="sm">
+      <ShiftCard
+        shift={shifts[0]}
+        title={formatShiftSpan(shifts)}
+        timesLabel={hasMixedTimes ? t('myShifts.mixedTimes') : null}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+        {...cardProps}
+      />
+      {isExpanded && (
+        <Column gap="sm" style={[styles.details, { borderColor: colors.border }]}>
+          {buttons && <Row wraps>{buttons}</Row>}
+          <ListCard>
+            {shifts.map((shift) => (
+              <ListRow
+                key={shift.id}
+                title={formatDateTitle(shift.date, 'shortDate')}
+                detail={formatTimeRange(shift)}
+                {...getRowProps(shift)}
+              />
+            ))}
+          </ListCard>
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { marginLeft: 14, paddingLeft: SPACE.md, borderLeftWidth: 2 },
+});

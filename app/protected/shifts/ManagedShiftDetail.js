@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { MatchContactRow } from '../../../components/MatchContactRow.js';
+import { Button, ListCard, ListRow } from '../../../components/ui/index.js';
+import { useShiftActions } from '../../../components/useShiftActions.js';
+import { useUserId } from '../../../providers/SessionProvider.js';
+import { ShiftLayout } from './ShiftLayout.js';
+import { ClosedShiftNote, ResponseNote } from './ShiftNotes.js';
+import { ChatButton, ColleagueRow, SeriesRow } from './ShiftRows.js';
+import { ResponseButton } from './ResponseButton.js';
+
+function CandidatesButton({ shift }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasResponses = shift.responseCount > 0;
+  return (
+    <Button
+      label={hasResponses ? t('shiftDetail.viewResponses') : t('shiftActions.findLocums')}
+      onPress={() =>
+        navigation.navigate(hasResponses ? 'Responses' : 'AvailableLocums', { shiftId: shift.id }, { pop: true })
+      }
+      fills
+    />
+  );
+}
+
+function MatchSummary({ shift, status }) {
+  const { t } = useTranslation();
+  if (!shift.matchedUserId) {
+    return status === 'open' ? null : <ClosedShiftNote shift={shift} status={status} />;
+  }
+  return (
+    <ListCard>
+      <ColleagueRow userId={shift.matchedUserId} name={shift.matchedUserName} overline={t('shiftDetail.matchedTo')} />
+      <MatchContactRow shift={shift} />
+    </ListCard>
+  );
+}
+
+/** A shift as its poster or a coordinator sees it. A coordinator who is a GP can also respond. */
+export function ManagedShiftDetail({ shift, status, otherShifts, response }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPoster = shift.posterId === useUserId();
+  const actions = useShiftActions(shift);
+  const isOpen = status === 'open';
+  const openRoute = (routeName) => navigation.navigate(routeName, { shiftId: shift.id });
+
+  const openButtons = (
+    <>
+      <ResponseButton shift={shift} response={response} isSecondary />
+      <CandidatesButton shift={shift} />
+    </>
+  );
+  const chatButton = shift.matchedUserId && <ChatButton userId={shift.matchedUserId} shift={shift} />;
+
+  return (
+    <ShiftLayout
+      shift={shift}
+      status={status}
+      summary={<MatchSummary shift={shift} status={status} />}
+      buttons={isOpen ? openButtons : chatButton}
+    >
+      {isOpen && response && <ResponseNote shift={shift} response={response} />}
+      <ListCard>
+        {!isPoster && <ColleagueRow userId={shift.posterId} name={shift.posterName} />}
+        {otherShifts.length > 0 && <SeriesRow otherShifts={otherShifts} />}
+        {otherShifts.some((other) => other.responseCount > 0) && (
+          <ListRow
+            icon="user-check"
+            tone="info"
+            title={t('seriesPlan.title')}
+            onPress={() => openRoute('SeriesPlan')}
+          />
+        )}
+        {isOpen && shift.responseCount > 0 && (
+          <ListRow
+            icon="user-plus"
+            tone="info"
+            title={t('shiftActions.findLocums')}
+            detail={t('shiftActions.findLocumsHint')}
+            onPress={() => openRoute('AvailableLocums')}
+          />
+        )}
+        {actions.map((action) => (
+          <ListRow key={action.icon} {...action} />
+        ))}
+      </ListCard>
+    </ShiftLayout>
+  );
+}

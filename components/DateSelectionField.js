@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getToday } from '../functions/domain/amsterdamTime.js';
+import { getMonth, getMonthRange } from '../functions/domain/dates.js';
+import { listWorkdays, toggleDates } from '../functions/domain/dateSelection.js';
+import { findPublicHoliday } from '../functions/domain/holidays.js';
+import { findDateError, getLatestAllowedDate } from '../functions/domain/periods.js';
+import { useNow } from '../hooks/useNow.js';
+import { formatDate } from '../lib/format/dates.js';
+import { formatReason } from '../lib/format/errors.js';
+import { formatList } from '../lib/format/text.js';
+import { useSheets } from '../providers/SheetProvider.js';
+import { RepeatWeekdaySheet } from './RepeatWeekdaySheet.js';
+import { Button, Column, FieldFrame, InlineAlert, MonthCalendar, Row } from './ui/index.js';
+
+function HolidayNotice({ dates }) {
+  const { t } = useTranslation();
+  const holidays = dates
+    .filter(findPublicHoliday)
+    .map((date) =>
+      t('dateSelection.holiday', { holiday: t(`holidays.${findPublicHoliday(date)}`), date: formatDate(date) }),
+    );
+  if (holidays.length === 0) {
+    return null;
+  }
+  const message = t('dateSelection.holidays', { count: holidays.length, holidays: formatList(holidays) });
+  return <InlineAlert tone="warning" icon="flag" message={message} />;
+}
+
+/**
+ * Selects several dates from today to two years ahead: by day, by working week or by repeating a weekday.
+ * `value` is a sorted list of dates. `getMarks(date)` adds `{ tone, label }` dots to those of public holidays.
+ * A change that would exceed `maxCount` dates is refused with the reason.
+ */
+export function DateSelectionField({ value, onChange, error, getMarks, maxCount = Infinity, initialMonth }) {
+  const { t } = useTranslation();
+  const { openSheet } = useSheets();
+  const now = useNow();
+  const bounds = { minDate: getToday(now), maxDate: getLatestAllowedDate(now) };
+  const [month, setMonth] = useState(initialMonth ?? getMonth(value[0] ?? bounds.minDate));
+  const [isRefused, setIsRefused] = useState(false);
+
+  function changeSelection(selection) {
+    const isTooLarge = selection.length > maxCount;
+    setIsRefused(isTooLarge);
+    if (!isTooLarge) {
+      onChange(selection);
+    }
+  }
+
+  function toggleWeek(monday) {
+    const dates = listWorkdays(monday).filter((date) => findDateError(date, now) === null);
+    changeSelection(toggleDates(value, dates));
+  }
+
+  function openRepeatSheet(weekday) {
+    const { dateFrom } = getMonthRange(month);
+    const initialDate = dateFrom > bounds.minDate ? dateFrom : bounds.minDate;
+    openSheet(RepeatWeekdaySheet, {
+      weekday,
+      initialDate,
+      bounds,
+      maxCount,
+      selection: value,
+      onChange: changeSelection,
+    });
+  }
+
+  function getDayMarks(date) {
+    const holiday = findPublicHoliday(date);
+    const holidayMarks = holiday ? [{ tone: 'danger', label: t(`holidays.${holiday}`) }] : [];
+    return [...holidayMarks, ...(getMarks?.(date) ?? [])];
+  }
+
+  return (
+    <Column gap="xs">
+      <MonthCalendar
+        {...bounds}
+        month={month}
+        onMonthChange={setMonth}
+        selectedDates={value}
+        getMarks={getDayMarks}
+        onDayPress={(date) => changeSelection(toggleDates(value, [date]))}
+        onWeekPress={toggleWeek}
+        onWeekdayPress={openRepeatSheet}
+      />
+      <Row gap="lg">
+        <FieldFrame
+          error={isRefused ? formatReason({ reason: 'TOO_MANY_DATES', max: maxCount }) : error}
+          hint={t('dateSelection.hint')}
+          fills
+        />
+        <Button
+          variant="link"
+          label={t('common.clear')}
+          isDisabled={value.length === 0}
+          onPress={() => changeSelection([])}
+        />
+      </Row>
+      <HolidayNotice dates={value} />
+    </Column>
+  );
+}
