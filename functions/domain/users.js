@@ -1,9 +1,17 @@
+import { buildSearchTerms } from './accountSearch.js';
+
 export const LANGUAGES = ['nl', 'en'];
+export const GP_ROLES = ['practice_holder', 'locum'];
+export const ACCOUNT_STATUSES = ['pending', 'verified', 'rejected', 'suspended'];
+export const REGISTER_NUMBER_LENGTH = 11;
 
 /** The categories whose pushes a user can switch off. Category `account` is always pushed. */
 export const NOTIFICATION_CATEGORIES = ['alerts', 'matching', 'chat', 'organisation', 'reminders'];
 
-/** Returns a complete `users` document: `fields` over the defaults of a new account. */
+/**
+ * Returns a complete `users` document: `fields` over the defaults of a new account. `submittedAt` orders the
+ * verifier queue, and `revision` counts the changes of status, name and register number.
+ */
 export function buildUser(fields) {
   return {
     status: 'pending',
@@ -24,6 +32,10 @@ export function buildUser(fields) {
       travelGeohashes: [],
     },
     billing: null,
+    searchTerms: buildSearchTerms(fields),
+    submittedAt: fields.createdAt,
+    revision: 0,
+    deletionStartedAt: null,
     ...fields,
   };
 }
@@ -35,4 +47,8 @@ export function buildProfile({ name, role, registerNumber, homePlace }) {
 
 export function getHomePlace(account) {
   return { placeName: account.homePlace, postcode: null, lat: account.homeLat, lon: account.homeLon };
+}
+
+export function buildHomeFields({ placeName, lat, lon }) {
+  return { homePlace: placeName, homeLat: lat, homeLon: lon };
 }

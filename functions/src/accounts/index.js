@@ -1,1 +1,10 @@
-export {};
+export { correctAccount } from './correctAccount.js';
+export { createInvite } from './createInvite.js';
+export { expireInvites } from './expireInvites.js';
+export { getAccountReview } from './getAccountReview.js';
+export { listAccounts } from './listAccounts.js';
+export { redeemInvite } from './redeemInvite.js';
+export { resubmitAccount } from './resubmitAccount.js';
+export { reviewAccount } from './reviewAccount.js';
+export { revokeInvite } from './revokeInvite.js';
+export { validateInviteCode } from './validateInviteCode.js';
