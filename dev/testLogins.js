@@ -1,5 +1,8 @@
 export const TEST_PASSWORD = 'dienstkring-demo';
 
+/** An open invite in `seed/invites.js`, to try registration with. */
+export const TEST_INVITE_CODE = 'K7QM4XRD';
+
 /** The seeded accounts to explore the app with. Each `userId` is in `seed/people.js`. */
 export const TEST_LOGINS = [
   { userId: 'marieke', description: 'practice holder' },
@@ -9,6 +12,8 @@ export const TEST_LOGINS = [
   { userId: 'vera', description: 'verifier' },
   { userId: 'noor', description: 'new, without any data' },
   { userId: 'tim', description: 'awaiting verification' },
+  { userId: 'daan', description: 'rejected' },
+  { userId: 'bram', description: 'suspended' },
 ];
 
 export function getTestEmail(userId) {

@@ -1,9 +1,9 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   ActionBar,
   Button,
+  Column,
   EmailField,
   PasswordField,
   Row,
@@ -15,10 +15,11 @@ import { signInSchema } from '../../functions/domain/schemas/signIn.js';
 import { useSignIn } from '../../hooks/session.js';
 import { useForm } from '../../hooks/useForm.js';
 import { AuthHeading } from './AuthHeading.js';
+import { useNextField } from './useNextField.js';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const passwordRef = useRef(null);
+  const [passwordRef, emailProps] = useNextField();
   const signIn = useSignIn();
   const form = useForm({ initialValues: { email: '', password: '' }, schema: signInSchema, onSubmit: signIn.mutate });
 
@@ -26,13 +27,7 @@ export function SignInScreen({ navigation }) {
     <Screen>
       <ScrollContent>
         <AuthHeading title={t('auth.signInTitle')} message={t('auth.signInMessage')} />
-        <EmailField
-          {...form.bindField('email')}
-          textContentType="username"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => passwordRef.current.focus()}
-        />
+        <EmailField {...form.bindField('email')} {...emailProps} textContentType="username" />
         <PasswordField
           {...form.bindField('password')}
           ref={passwordRef}
@@ -50,7 +45,10 @@ export function SignInScreen({ navigation }) {
         </Row>
       </ScrollContent>
       <ActionBar error={signIn.error}>
-        <SubmitButton label={t('auth.signIn')} mutation={signIn} onPress={form.submitForm} />
+        <Column gap="sm" fills>
+          <SubmitButton label={t('auth.signIn')} mutation={signIn} onPress={form.submitForm} />
+          <Button variant="secondary" label={t('auth.hasInvite')} onPress={() => navigation.popToTop()} />
+        </Column>
       </ActionBar>
     </Screen>
   );

@@ -1,7 +1,8 @@
 // `npm run dev`: emulators, seed data and Expo's dev server. Further arguments go to `expo start`.
 import { utimesSync, watch } from 'node:fs';
 
-import { getTestEmail, TEST_LOGINS, TEST_PASSWORD } from '../testLogins.js';
+import { formatInviteCode } from '../../functions/domain/invites.js';
+import { getTestEmail, TEST_INVITE_CODE, TEST_LOGINS, TEST_PASSWORD } from '../testLogins.js';
 import { reportFailure, runCommand } from './commands.js';
 import { startEmulators } from './emulators.js';
 
@@ -10,7 +11,7 @@ const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 function printTestLogins() {
   console.log(`\nTest logins, all with password ${TEST_PASSWORD}:`);
   TEST_LOGINS.forEach(({ userId, description }) => console.log(`  ${getTestEmail(userId).padEnd(22)}${description}`));
-  console.log();
+  console.log(`Invite code to register with: ${formatInviteCode(TEST_INVITE_CODE)}\n`);
 }
 
 /** The emulator watches only dev/functions, so a change under functions/ is passed on by touching its entry. */

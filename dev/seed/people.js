@@ -48,7 +48,10 @@ const PEOPLE = {
     ...defineRegistrant('Daan Peters', '3461', 'rejected', 50),
     rejectReason: 'Het uittreksel is niet goed leesbaar. Wil je een scherpere foto sturen?',
   },
-  bram: defineRegistrant('Bram Willems', '3741', 'suspended', 2000),
+  bram: {
+    ...defineRegistrant('Bram Willems', '3741', 'suspended', 2000),
+    rejectReason: 'Je inschrijving als huisarts is verlopen. Na je herregistratie heffen we de schorsing op.',
+  },
 };
 
 /** Returns the seeded `users` records by id. Register and phone numbers are runs of zeros, so none is real. */

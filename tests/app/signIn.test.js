@@ -58,3 +58,11 @@ test('a password reset for an unknown address does not reveal that it is unknown
 
   expect(await screen.findByText('Kijk in je mail')).toBeOnTheScreen();
 });
+
+test('Sign in leads back to the invite landing', async () => {
+  await renderApp({ path: 'sign-in' });
+
+  await pressButton('Ik heb een uitnodiging');
+
+  expect(await screen.findByLabelText('Uitnodigingscode')).toBeOnTheScreen();
+});

@@ -1,1 +1,4 @@
-export const INVITE_ROUTES = [];
+import { canInvite } from '../../../functions/domain/invites.js';
+import { InvitesScreen } from './InvitesScreen.js';
+
+export const INVITE_ROUTES = [{ name: 'Invites', component: InvitesScreen, access: canInvite, path: 'invites' }];

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { Column, FieldFrame, Icon, ListCard, ListRow, Row, Text, TextField } from '../../components/ui/index.js';
+import { findPlaceByPostcode, startsWithPostcode } from '../../functions/domain/places.js';
+import { GP_ROLES } from '../../functions/domain/users.js';
+import { formatReason } from '../../lib/format/errors.js';
+import { useNextField } from './useNextField.js';
+
+const ICONS_BY_ROLE = { practice_holder: 'home', locum: 'briefcase' };
+
+function RoleField({ value, error, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <FieldFrame label={t('register.role')} error={error}>
+      <ListCard>
+        {GP_ROLES.map((role) => (
+          <ListRow
+            key={role}
+            role="radio"
+            aria-label={t(`roles.${role}`)}
+            icon={ICONS_BY_ROLE[role]}
+            tone="info"
+            title={t(`roles.${role}`)}
+            detail={t(`register.roleDetails.${role}`)}
+            isChecked={value === role}
+            onPress={() => onChange(role)}
+          />
+        ))}
+      </ListCard>
+    </FieldFrame>
+  );
+}
+
+export function PracticeStep({ form, onDone }) {
+  const { t } = useTranslation();
+  const [houseNumberRef, postcodeProps] = useNextField();
+  const place = findPlaceByPostcode(form.values.postcode);
+  const isUnknownPostcode = place === null && startsWithPostcode(form.values.postcode);
+
+  return (
+    <>
+      <RoleField {...form.bindField('role')} />
+      <Column gap="sm">
+        <Row gap="md" align="flex-start">
+          <TextField
+            {...form.bindField('postcode')}
+            {...postcodeProps}
+            label={t('register.postcode')}
+            error={isUnknownPostcode ? formatReason('PRACTICE_POSTCODE_UNKNOWN') : form.getFieldError('postcode')}
+            hint={place?.placeName}
+            trailing={place && <Icon name="check-circle" color="success" />}
+            autoCapitalize="characters"
+            autoComplete="postal-code"
+            autoCorrect={false}
+            fills
+          />
+          <TextField
+            {...form.bindField('houseNumber')}
+            ref={houseNumberRef}
+            label={t('register.houseNumber')}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            returnKeyType="next"
+            onSubmitEditing={onDone}
+            fills
+          />
+        </Row>
+        <Row>
+          <Icon name="lock" size={16} color="secondaryText" />
+          <Text variant="detail">{t('register.addressPrivacy')}</Text>
+        </Row>
+      </Column>
+    </>
+  );
+}

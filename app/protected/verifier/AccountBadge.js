@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../../components/ui/index.js';
+import { DAY_MS, HOUR_MS } from '../../../functions/domain/amsterdamTime.js';
+
+const TONES_BY_STATUS = { pending: 'warning', verified: 'success', rejected: 'danger', suspended: 'danger' };
+
+function formatWaitingTime(t, elapsedMs) {
+  if (elapsedMs < HOUR_MS) {
+    return t('verifier.waitingBriefly');
+  }
+  return elapsedMs < DAY_MS
+    ? t('verifier.waitingHours', { hours: Math.floor(elapsedMs / HOUR_MS) })
+    : t('verifier.waitingDays', { count: Math.floor(elapsedMs / DAY_MS) });
+}
+
+/** The status of an account, or for a pending one how long it has been waiting. */
+export function AccountBadge({ account: { status, submittedAt }, now }) {
+  const { t } = useTranslation();
+  const label = status === 'pending' ? formatWaitingTime(t, now - submittedAt) : t(`accountStatuses.${status}`);
+  return <Badge tone={TONES_BY_STATUS[status]} label={label} />;
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  Button,
+  EmptyView,
+  RoundButton,
+  Screen,
+  SectionTitle,
+  StackHeader,
+} from '../../../components/ui/index.js';
+import { useVerifierQueue } from '../../../hooks/accountReviews.js';
+import { AccountList } from './AccountList.js';
+
+export function VerifierQueueScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useVerifierQueue();
+  const loadedCount = query.data?.length ?? 0;
+
+  const header = (
+    <StackHeader overline={t('verifier.overline')} title={t('verifier.queueTitle')}>
+      <RoundButton
+        icon="search"
+        label={t('verifier.searchTitle')}
+        onPress={() => navigation.navigate('AccountSearch')}
+      />
+    </StackHeader>
+  );
+  const listHeader = loadedCount > 0 && (
+    <SectionTitle title={t('verifier.oldestFirst')}>
+      <Badge tone="warning" label={query.hasNextPage ? `${loadedCount}+` : loadedCount} />
+    </SectionTitle>
+  );
+  const empty = (
+    <EmptyView icon="check-circle" tone="success" title={t('verifier.emptyTitle')} message={t('verifier.emptyMessage')}>
+      <Button variant="secondary" label={t('invites.invite')} onPress={() => navigation.navigate('Invites')} />
+    </EmptyView>
+  );
+
+  return (
+    <Screen header={header} query={query}>
+      <AccountList query={query} header={listHeader} empty={empty} />
+    </Screen>
+  );
+}
