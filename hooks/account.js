@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { fetchProfile, updateAccount, watchAccount } from '../lib/api/users.js';
+import { fetchProfile, updateAccount, updateHomeLocation, updateProfile, watchAccount } from '../lib/api/users.js';
 import { useUserId } from '../providers/SessionProvider.js';
 import { queryKeys } from './queryKeys.js';
 import { useFetchQuery } from './useFetchQuery.js';
@@ -32,5 +32,21 @@ export function useProfile(userId) {
   return useFetchQuery({
     queryKey: queryKeys.profile(userId),
     fetchData: (firebase) => fetchProfile(firebase, userId),
+  });
+}
+
+export function useUpdateProfile() {
+  const userId = useUserId();
+  return useWriteMutation({
+    write: (firebase, { changes }) => updateProfile(firebase, userId, changes),
+    invalidates: [queryKeys.profile(userId)],
+  });
+}
+
+export function useUpdateHomeLocation() {
+  const account = useAccount();
+  return useWriteMutation({
+    write: (firebase, { place }) => updateHomeLocation(firebase, account, place),
+    invalidates: [queryKeys.profile(), queryKeys.savedFilters()],
   });
 }

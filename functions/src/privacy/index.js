@@ -1,1 +1,3 @@
-export {};
+export { deleteAccount } from './deleteAccount.js';
+export { exportAccountData } from './exportAccountData.js';
+export { finishAccountDeletions } from './finishAccountDeletions.js';

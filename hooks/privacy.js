@@ -1,0 +1,27 @@
+import { useIsMutating } from '@tanstack/react-query';
+
+import { changePassword, deleteAccount, exportAccountData } from '../lib/api/privacy.js';
+import { useShareFile } from './useShareFile.js';
+import { useWriteMutation } from './useWriteMutation.js';
+
+const DELETION_MUTATION_KEY = ['deleteAccount'];
+
+export function useChangePassword() {
+  return useWriteMutation({ write: changePassword });
+}
+
+export function useExportAccountData() {
+  return useShareFile(exportAccountData);
+}
+
+/** Takes `onDeleted` because a deletion unmounts its caller, after which `mutate` calls no `onSuccess`. */
+export function useDeleteAccount({ onDeleted }) {
+  return useWriteMutation({
+    mutationKey: DELETION_MUTATION_KEY,
+    write: (firebase, input) => deleteAccount(firebase, input).then(onDeleted),
+  });
+}
+
+export function useIsDeletingAccount() {
+  return useIsMutating({ mutationKey: DELETION_MUTATION_KEY }) > 0;
+}
