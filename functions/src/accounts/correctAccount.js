@@ -1,12 +1,11 @@
-import { ACCESS } from '../../domain/access.js';
 import { correctAccountSchema } from '../../domain/schemas/accounts.js';
-import { defineCallable } from '../infrastructure/defineCallable.js';
 import { createRefusal } from '../infrastructure/refusals.js';
 import { runAction } from '../infrastructure/runAction.js';
 import { addAuditEntry } from './auditLog.js';
+import { defineAccountChange } from './defineAccountChange.js';
 import { assertRegisterNumberAvailable, writeIdentity } from './identity.js';
 import { rewriteUserName } from './rewriteUserName.js';
-import { assertNotOwnAccount, requireAccount } from './verifiers.js';
+import { requireAccount } from './verifiers.js';
 
 function storeCorrection(context, input) {
   const { firestore } = context;
@@ -32,18 +31,8 @@ function storeCorrection(context, input) {
 }
 
 /** Changes the name or register number of an account, which its owner cannot do once verified. */
-export const correctAccount = defineCallable({
-  access: ACCESS.verifier,
+export const correctAccount = defineAccountChange({
   schema: correctAccountSchema,
-  options: { timeoutSeconds: 300 },
-  async handleRequest(context, input) {
-    const { userId } = input;
-    assertNotOwnAccount(context, userId);
-    await storeCorrection(context, input);
-
-    // Read again, because a repeated request may arrive after a later correction.
-    const { name } = await requireAccount(context.firestore, userId);
-    await rewriteUserName(context, { userId, name });
-    return { userId };
-  },
+  storeChange: storeCorrection,
+  propagateChange: (context, account) => rewriteUserName(context, { userId: account.id, name: account.name }),
 });

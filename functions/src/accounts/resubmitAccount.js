@@ -50,7 +50,12 @@ export const resubmitAccount = defineCallable({
     const userId = context.user.id;
     const resubmitWithFile = (storedFile) => storeResubmission(context, { ...identity, storedFile });
     await (proof ? runWithStoredProof(context, { userId, proof }, resubmitWithFile) : resubmitWithFile(null));
-    await rewriteUserName(context, { userId, name: identity.name });
+
+    const { name, status } = await requireAccount(context.firestore, userId);
+    await Promise.all([
+      rewriteUserName(context, { userId, name }),
+      context.auth.setCustomUserClaims(userId, { status }),
+    ]);
     return { userId };
   },
 });

@@ -1,11 +1,10 @@
-import { ACCESS } from '../../domain/access.js';
 import { reviewAccountSchema } from '../../domain/schemas/accounts.js';
-import { defineCallable } from '../infrastructure/defineCallable.js';
 import { createRefusal } from '../infrastructure/refusals.js';
 import { runAction } from '../infrastructure/runAction.js';
 import { releaseUserWork } from '../matching/releaseUserWork.js';
 import { addAuditEntry } from './auditLog.js';
-import { assertNotOwnAccount, requireAccount } from './verifiers.js';
+import { defineAccountChange } from './defineAccountChange.js';
+import { requireAccount } from './verifiers.js';
 
 /** `action` names both the audit entry and the notification, which opens `path`. */
 const TRANSITIONS = [
@@ -47,25 +46,19 @@ function storeDecision(context, { userId, status, reason, revision }) {
   });
 }
 
+async function propagateStatus(context, { id: userId, status }) {
+  if (status === 'suspended') {
+    await releaseUserWork(context, { userId });
+  }
+  await context.auth.setCustomUserClaims(userId, { status });
+}
+
 /**
  * Approves, rejects, suspends or reinstates an account. With `revision`, it refuses if the account has changed since
- * the verifier saw it. Repeating a decision stores nothing, but completes the steps that follow the transaction.
+ * the verifier saw it.
  */
-export const reviewAccount = defineCallable({
-  access: ACCESS.verifier,
+export const reviewAccount = defineAccountChange({
   schema: reviewAccountSchema,
-  options: { timeoutSeconds: 300 },
-  async handleRequest(context, input) {
-    const { userId } = input;
-    assertNotOwnAccount(context, userId);
-    await storeDecision(context, input);
-
-    // Read again, because a repeated request may arrive after a later decision.
-    const { status } = await requireAccount(context.firestore, userId);
-    if (status === 'suspended') {
-      await releaseUserWork(context, { userId });
-    }
-    await context.auth.setCustomUserClaims(userId, { status });
-    return { userId, status };
-  },
+  storeChange: storeDecision,
+  propagateChange: propagateStatus,
 });

@@ -33,9 +33,3 @@ export async function requireAccount(firestore, userId, transaction) {
   }
   return account;
 }
-
-export function assertNotOwnAccount({ user }, userId) {
-  if (user.id === userId) {
-    throw createRefusal('failed-precondition', 'OWN_ACCOUNT', `userId=${userId} is the caller`);
-  }
-}
