@@ -1,4 +1,4 @@
-import { getToday } from '../functions/domain/amsterdamTime.js';
+import { getToday, MINUTE_MS } from '../functions/domain/amsterdamTime.js';
 import { getMonth, getMonthRange } from '../functions/domain/dates.js';
 import { getLatestAllowedDate, hasEnded } from '../functions/domain/periods.js';
 import { listWeekMonths } from '../functions/domain/rosterPlanning.js';
@@ -28,6 +28,8 @@ function useMonthEntries(orgId, month) {
   return useLiveQuery({
     queryKey: queryKeys.rosterEditor(orgId, 'month', month),
     subscribe: (firebase, observer) => watchEntries(firebase, { orgId, ...getMonthRange(month) }, observer),
+    // Entries are saved whole, so an outdated copy must not be shown for editing.
+    gcTime: MINUTE_MS,
   });
 }
 

@@ -1,14 +1,14 @@
 import { splitIntoChunks } from '../../functions/domain/arrays.js';
 import { ReasonError } from '../../functions/domain/errors.js';
+import { MAX_BULK_SIZE } from '../../functions/domain/schemas/matching.js';
 import { callFunction } from './requests.js';
 
-const MAX_ITEMS_PER_CALL = 500;
 const BULK_TIMEOUT_MS = 60_000;
 
 /** Sends `input[listName]` in as many calls as the server's limit requires, and merges their results. */
 async function callInChunks(firebase, name, listName, input) {
   const merged = { entryIds: [], skipped: [] };
-  for (const [index, chunk] of splitIntoChunks(input[listName], MAX_ITEMS_PER_CALL).entries()) {
+  for (const [index, chunk] of splitIntoChunks(input[listName], MAX_BULK_SIZE).entries()) {
     const chunkInput = { ...input, [listName]: chunk, requestId: `${input.requestId}-${index}` };
     const { entryIds, skipped } = await callFunction(firebase, name, chunkInput, { timeoutMs: BULK_TIMEOUT_MS });
     merged.entryIds.push(...entryIds);
@@ -48,7 +48,7 @@ export function offerRosterEntries(firebase, input) {
 /** Returns the `entryIds` during which the member works already, here or elsewhere. */
 export async function fetchBusyEntryIds(firebase, { orgId, userId, entryIds }) {
   const results = await Promise.all(
-    splitIntoChunks(entryIds, MAX_ITEMS_PER_CALL).map((chunk) =>
+    splitIntoChunks(entryIds, MAX_BULK_SIZE).map((chunk) =>
       callFunction(firebase, 'checkRosterConflicts', { orgId, userId, entryIds: chunk }),
     ),
   );

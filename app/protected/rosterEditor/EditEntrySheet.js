@@ -14,7 +14,7 @@ import { getToday } from '../../../functions/domain/amsterdamTime.js';
 import { removeDuplicates } from '../../../functions/domain/arrays.js';
 import { getLatestAllowedDate } from '../../../functions/domain/periods.js';
 import { getWeekRange, isDraftEntry } from '../../../functions/domain/rosterPlanning.js';
-import { entryFormSchema } from '../../../functions/domain/schemas/rosterForms.js';
+import { rosterEntrySchema } from '../../../functions/domain/schemas/roster.js';
 import { useOrganisation } from '../../../hooks/organisations.js';
 import { useSaveEntry } from '../../../hooks/rosterEditor.js';
 import { useForm } from '../../../hooks/useForm.js';
@@ -63,7 +63,7 @@ export function EditEntrySheet({ entry, onClose }) {
 
   const form = useForm({
     initialValues: entry,
-    schema: entryFormSchema,
+    schema: rosterEntrySchema,
     onSubmit: (values) => save.mutate({ entry: values }, { onSuccess: handleSuccess }),
   });
   const actions = (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, MonthCalendar, Row, Sheet } from '../../../components/ui/index.js';
+import { CalendarLegend } from '../../../components/CalendarLegend.js';
+import { MonthCalendar, Sheet } from '../../../components/ui/index.js';
 import { getMonth, listDates } from '../../../functions/domain/dates.js';
 
 /** A calendar that marks the days with drafts, and those with vacancies that are not on offer. */
@@ -28,11 +29,7 @@ export function GoToDateSheet({ week, backlog, onPick, onClose }) {
         onDayPress={pickDate}
         onWeekPress={pickDate}
       />
-      <Row wraps>
-        {marks.map(({ tone, label }) => (
-          <Badge key={tone} tone={tone} label={label} />
-        ))}
-      </Row>
+      <CalendarLegend marks={marks} />
     </Sheet>
   );
 }

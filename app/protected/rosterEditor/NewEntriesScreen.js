@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorGate } from '../../../components/CoordinatorGate.js';
 import { DateSelectionField } from '../../../components/DateSelectionField.js';
 import {
   ActionBar,
@@ -103,10 +104,12 @@ export function NewEntriesScreen({ route }) {
   const initialMonth = getMonth(isValidDate(date) && date > today ? date : today);
 
   return (
-    <Screen header={<StackHeader overline={t('rosterEditor.overline')} title={t('rosterEntry.add')} isModal />}>
-      <QueryView query={query} skeleton={<SkeletonRows />}>
-        {(organisation) => <NewEntriesForm organisation={organisation} initialMonth={initialMonth} />}
-      </QueryView>
-    </Screen>
+    <CoordinatorGate orgId={orgId}>
+      <Screen header={<StackHeader overline={t('rosterEditor.overline')} title={t('rosterEntry.add')} isModal />}>
+        <QueryView query={query} skeleton={<SkeletonRows />}>
+          {(organisation) => <NewEntriesForm organisation={organisation} initialMonth={initialMonth} />}
+        </QueryView>
+      </Screen>
+    </CoordinatorGate>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyView, QueryView, Screen, ScreenSection, SkeletonRows } from '../../../components/ui/index.js';
+import { CoordinatorGate } from '../../../components/CoordinatorGate.js';
+import { QueryView, Screen, ScreenSection, SkeletonRows } from '../../../components/ui/index.js';
 import { getToday } from '../../../functions/domain/amsterdamTime.js';
 import { isValidDate } from '../../../functions/domain/dates.js';
 import {
@@ -11,6 +11,7 @@ import {
   sortEntries,
 } from '../../../functions/domain/rosterPlanning.js';
 import { useBusyEntryIds, useEntriesAroundWeek, useRosterBacklog } from '../../../hooks/rosterEditor.js';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { AssigneeCard } from './AssigneeCard.js';
 import { BacklogBar, SelectedEntriesBar } from './EditorBars.js';
@@ -19,31 +20,13 @@ import { EntryList } from './EntryList.js';
 import { createEntryStateGetter } from './entryStates.js';
 import { useEditorMode } from './useEditorMode.js';
 import { WeekChips, WeekNavigation } from './WeekControls.js';
-
-function WeekEmptyView({ isFiltered, onAdd, onShowAll }) {
-  const { t } = useTranslation();
-  if (isFiltered) {
-    return (
-      <EmptyView
-        icon="check"
-        tone="success"
-        title={t('rosterEditor.filledTitle')}
-        message={t('rosterEditor.filledMessage')}
-      >
-        <Button variant="secondary" label={t('rosterEditor.showAll')} onPress={onShowAll} />
-      </EmptyView>
-    );
-  }
-  return (
-    <EmptyView icon="calendar" title={t('rosterEditor.emptyTitle')} message={t('rosterEditor.emptyMessage')}>
-      <Button icon="plus" label={t('rosterEditor.fillWeek')} onPress={onAdd} requiresNetwork />
-    </EmptyView>
-  );
-}
+import { WeekEmptyView } from './WeekEmptyView.js';
 
 /** Shows the week of the route parameter `date`, by default the current one. */
-export function RosterEditorScreen({ navigation, route }) {
+function RosterEditor({ navigation, route }) {
   const now = useNow();
+  // Where fixed controls would leave too little room for the list, they scroll with it.
+  const isCompact = useIsCompactLayout();
   const { orgId } = route.params;
   const date = isValidDate(route.params.date) ? route.params.date : getToday(now);
   const week = getWeekRange(date);
@@ -88,7 +71,7 @@ export function RosterEditorScreen({ navigation, route }) {
     </>
   );
   const controls = !selectedIds && weekEntries.length > 0 && (
-    <ScreenSection>
+    <>
       <WeekChips
         orgId={orgId}
         week={week}
@@ -105,18 +88,19 @@ export function RosterEditorScreen({ navigation, route }) {
         busyQuery={busyQuery}
         onChange={mode.setMember}
       />
-    </ScreenSection>
+    </>
   );
 
   return (
     <Screen header={header} query={query}>
-      {controls}
+      {!isCompact && controls && <ScreenSection>{controls}</ScreenSection>}
       <QueryView query={query} skeleton={<SkeletonRows count={8} />}>
         {() => (
           <EntryList
             key={date}
             entries={visibleEntries}
-            initialDate={date}
+            initialDate={isCompact ? null : date}
+            header={isCompact && controls}
             getState={getState}
             onEntryPress={mode.pressEntry}
             onEntryLongPress={mode.selectEntry}
@@ -142,5 +126,13 @@ export function RosterEditorScreen({ navigation, route }) {
         <BacklogBar orgId={orgId} week={week} backlog={backlog} isSaving={mode.isSaving} />
       )}
     </Screen>
+  );
+}
+
+export function RosterEditorScreen(props) {
+  return (
+    <CoordinatorGate orgId={props.route.params.orgId}>
+      <RosterEditor {...props} />
+    </CoordinatorGate>
   );
 }

@@ -1,19 +1,15 @@
 import { array, boolean, object } from 'yup';
 
 import { countDaysBetween } from '../dates.js';
-import { MAX_NAME_LENGTH, MAX_SERIES_SIZE } from '../limits.js';
-import { createTextSchema, dateSchema, endTimeSchema, shiftTypeSchema, timeSchema } from './fields.js';
+import { MAX_SERIES_SIZE } from '../limits.js';
+import { dateSchema } from './fields.js';
+import { rosterEntrySchema } from './roster.js';
 
 /** The longest quarter of a year. */
 const MAX_COPY_DAY_COUNT = 92;
 
-const postSchema = createTextSchema(MAX_NAME_LENGTH);
-const entryTimesSchema = object({ type: shiftTypeSchema, start: timeSchema, end: endTimeSchema });
-
-export const entryFormSchema = entryTimesSchema.shape({ post: postSchema, date: dateSchema });
-
-export const newEntriesFormSchema = entryTimesSchema.shape({
-  posts: array(postSchema).min(1, 'ENTRY_POSTS_REQUIRED'),
+export const newEntriesFormSchema = rosterEntrySchema.pick(['type', 'start', 'end']).shape({
+  posts: array(rosterEntrySchema.fields.post).min(1, 'ENTRY_POSTS_REQUIRED'),
   dates: array(dateSchema).min(1, 'DATES_REQUIRED').max(MAX_SERIES_SIZE),
 });
 

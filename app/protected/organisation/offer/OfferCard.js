@@ -12,7 +12,8 @@ import { joinDetails } from '../../../../lib/format/text.js';
 export function OfferCard({ shift, relation, isCoordinator }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showsResponses = shift.responseCount > 0 && (isCoordinator || relation === 'own');
+  const isOwn = relation === 'own';
+  const showsResponses = shift.responseCount > 0 && (isCoordinator || isOwn);
   const responsesLabel = t('common.responseCount', { count: shift.responseCount });
   const responsesButton = (
     <Button
@@ -26,11 +27,11 @@ export function OfferCard({ shift, relation, isCoordinator }) {
   return (
     <OfferedShiftCard
       shift={shift}
-      relation={relation}
+      relation={isOwn ? null : relation}
       title={shift.post}
       detail={joinDetails(
         formatDuration(getDurationMinutes(shift)),
-        t('organisationOffer.offeredBy', { name: shift.posterName }),
+        isOwn ? t('organisationOffer.offeredByYou') : t('organisationOffer.offeredBy', { name: shift.posterName }),
       )}
       {...(showsResponses && { action: responsesButton, trailing: null })}
     />

@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarLegend } from '../../../../components/CalendarLegend.js';
 import { InlineQueryState } from '../../../../components/InlineQueryState.js';
 import {
   InlineAlert,
@@ -18,7 +19,7 @@ import { useOwnRosterYear, useRosterMonth } from '../../../../hooks/roster.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { formatDateTitle } from '../../../../lib/format/dates.js';
 import { OwnEntryCards, OwnEntryRows, TeamEntryRows } from './EntryLists.js';
-import { getDefaultDate, getMonthStats, getOwnMarks, getTeamMarks } from './monthSummaries.js';
+import { getDefaultDate, getMonthStats, getOwnMarks, getTeamLegend, getTeamMarks } from './monthSummaries.js';
 import { useEntryAction } from './useEntryAction.js';
 
 const SCOPES = ['own', 'all'];
@@ -69,6 +70,7 @@ function RosterMonth({ organisation, membership, initialDate }) {
         getMarks={getMarks}
         onDayPress={selectDate}
       />
+      {!isOwnScope && <CalendarLegend marks={Object.values(getTeamLegend(t))} />}
       {(!query.data || query.error) && <InlineQueryState query={query} />}
       {query.data && (
         <>

@@ -18,14 +18,19 @@ export function getOwnMarks(t, dayEntries) {
   return dayEntries.map(({ type }) => ({ tone: SHIFT_TYPE_STYLES[type].tone, label: t(`shiftTypes.${type}`) }));
 }
 
+export function getTeamLegend(t) {
+  return {
+    published: { tone: 'neutral', label: t('rosterEditor.published') },
+    own: { tone: 'brand', label: t('shiftRelations.own') },
+    vacant: { tone: 'warning', label: t('roster.vacant') },
+  };
+}
+
 export function getTeamMarks(t, dayEntries, { userId, now }) {
+  const { published, own, vacant } = getTeamLegend(t);
   const hasOwnEntry = dayEntries.some((entry) => entry.userId === userId);
   const hasVacancy = dayEntries.some((entry) => isVacantEntry(entry) && !hasEnded(entry, now));
-  return [
-    dayEntries.length > 0 && { tone: 'neutral', label: t('common.shiftCount', { count: dayEntries.length }) },
-    hasOwnEntry && { tone: 'brand', label: t('shiftRelations.own') },
-    hasVacancy && { tone: 'warning', label: t('roster.vacant') },
-  ].filter(Boolean);
+  return [dayEntries.length > 0 && published, hasOwnEntry && own, hasVacancy && vacant].filter(Boolean);
 }
 
 function getHoursStat(t, period, entries) {
