@@ -26,6 +26,11 @@ export function usePushState() {
   }).data;
 }
 
+export function useNeedsPushHint() {
+  const pushState = usePushState();
+  return pushState !== undefined && pushState.status !== 'enabled';
+}
+
 /** Returns `requestPush()`, which asks for permission once. Call it after an action that others will answer. */
 export function useRequestPush() {
   const { pushService } = useServices();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { backend } from '../support/app/backend.js';
 import { pressButton, pressControl, typeText, waitUntilTextIsGone } from '../support/app/interactions.js';
@@ -38,4 +38,71 @@ test('the name field finds a poster without diacritics', async () => {
   await typeText('Praktijk of huisarts', 'andre yilmaz');
 
   expect(await screen.findByText('Dichtbij')).toBeOnTheScreen();
+});
+
+test('the agenda chip hides conflicting shifts and pages on to one that fits', async () => {
+  const [locum, poster] = await Promise.all([backend.createUser(), backend.createPoster()]);
+  const [bookedDate, busyDate, freeDate] = backend.listFutureDates(3);
+  const point = backend.getPointNearHome(locum, 5);
+  const conflictingDates = [bookedDate, ...Array(31).fill(busyDate)];
+  await backend.createMatchedShift(poster, locum, { date: bookedDate });
+  await backend.markDatesBusy(locum, [busyDate]);
+  await backend.createSeries(poster, conflictingDates, { practiceName: 'Overlapt', ...point });
+  await backend.createShift(poster, { date: freeDate, practiceName: 'Past wel', ...point });
+  await renderApp({ user: locum });
+  await screen.findByText('Je werkt dan al');
+
+  await pressControl('checkbox', 'Past in mijn agenda');
+
+  expect(await screen.findByText('Past wel')).toBeOnTheScreen();
+  expect(screen.queryAllByText(/Overlapt/)).toHaveLength(0);
+});
+
+async function renderSavedFilter(criteria) {
+  const locum = await backend.createUser();
+  const filter = await backend.createSavedFilter(locum, criteria);
+  await renderApp({ user: locum, path: 'saved-filters' });
+  return () => backend.readRecord(`savedFilters/${filter.id}`);
+}
+
+test('an edited filter runs in Search with its new radius', async () => {
+  await renderSavedFilter({ types: ['night'] });
+  await pressButton('Meer acties voor Binnen 30 km van huis');
+  await pressButton('Filter wijzigen');
+  await pressControl('radio', '75 km');
+  await pressButton('Bewaren');
+  await screen.findByText('Filter bewaard');
+
+  await pressButton(/^Binnen 75 km van huis/);
+
+  expect(await screen.findByText('Geen nachtdiensten binnen 75 km')).toBeOnTheScreen();
+});
+
+test("the switch turns a filter's notifications off", async () => {
+  const readFilter = await renderSavedFilter();
+
+  await pressControl('switch', /^Meldingen/);
+
+  await waitFor(async () => expect((await readFilter()).notify).toBe(false));
+});
+
+test('a 21st filter is refused until another one is deleted', async () => {
+  const locum = await backend.createUser();
+  const radiiKm = Array.from({ length: 20 }, (_, index) => 30 + index);
+  await Promise.all(radiiKm.map((radiusKm, index) => backend.createSavedFilter(locum, { index, radiusKm })));
+  await renderApp({ user: locum });
+  await screen.findByText('Geen diensten binnen 25 km');
+  await pressButton('Filter bewaren');
+  await pressButton('Bewaren');
+  expect(await screen.findByText('Je hebt al 20 filters bewaard. Verwijder er eerst een.')).toBeOnTheScreen();
+
+  await pressButton('Filters beheren');
+  await pressButton('Meer acties voor Binnen 30 km van huis');
+  await pressButton('Filter verwijderen');
+  await pressButton('Verwijderen');
+  await screen.findByText('19 van 20');
+  await pressButton('Nieuw filter');
+  await pressButton('Bewaren');
+
+  expect(await screen.findByText('Binnen 25 km van huis')).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ defineScene('FilterSheet', {
 defineScene('SaveFilterSheet', {
   ...SEARCH,
   prepare: (page) => clickButton(page, 'Filter bewaren'),
-  expectedText: 'Melding bij nieuw aanbod',
+  expectedText: 'Bij nieuw aanbod',
 });
 defineScene('SavedFilters', { ...SAVED_FILTERS, expectedText: 'Binnen 10 km van Amsterdam' });
 defineScene('SavedFilters-empty', { ...SAVED_FILTERS, userId: 'noor', expectedText: 'Nog geen filters bewaard' });

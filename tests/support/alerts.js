@@ -1,4 +1,5 @@
 import { buildSavedFilter } from '../../functions/domain/savedFilters.js';
+import { buildNotification } from '../../functions/src/infrastructure/notifications.js';
 import { backend, deliverTrigger } from './backend.js';
 import {
   createPoster,
@@ -18,6 +19,12 @@ export function createSavedFilter(account, { index = 0, notify = true, ...fields
     id: `${account.id}_${index}`,
     ...buildSavedFilter({ account, criteria, notify }),
   });
+}
+
+/** An unread digest, unless `fields` say otherwise. Nothing is pushed. */
+export function createNotification(user, fields) {
+  const defaults = { userId: user.id, kind: 'alert_digest', path: 'inbox', parameters: { count: 1 } };
+  return storeRecord('notifications', buildNotification({ ...defaults, ...fields }, Date.now()));
 }
 
 /** A user with a push token who lives where `poster` does. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,15 +19,16 @@ import { queryKeys } from '../../../hooks/queryKeys.js';
 export function AlertScreen({ navigation, route }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
   const query = useAlertShift(route.params.notificationId);
   const shift = query.data;
 
   useEffect(() => {
-    if (shift) {
+    if (shift && isFocused) {
       queryClient.setQueryData(queryKeys.shift(shift.id), shift);
       navigation.replace('ShiftDetail', { shiftId: shift.id });
     }
-  }, [shift, navigation, queryClient]);
+  }, [shift, isFocused, navigation, queryClient]);
 
   const unavailable = (
     <UnavailableView title={t('inbox.alertGoneTitle')} message={t('inbox.alertGoneMessage')}>

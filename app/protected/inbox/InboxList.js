@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PushHint } from '../../../components/PushHint.js';
 import {
   Button,
   ListCardItem,
@@ -9,7 +10,8 @@ import {
   showSuccessToast,
   VirtualList,
 } from '../../../components/ui/index.js';
-import { useMarkInboxRead, useOpenNotification, useUnreadNotifications } from '../../../hooks/inbox.js';
+import { useMarkInboxRead, useUnreadNotifications } from '../../../hooks/inbox.js';
+import { useNeedsPushHint } from '../../../hooks/push.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { SPACE } from '../../../lib/design/dimensions.js';
 import { buildInboxItems } from './buildInboxItems.js';
@@ -20,7 +22,7 @@ export function InboxList({ notifications, query }) {
   const { t } = useTranslation();
   const now = useNow();
   const unreadIds = useUnreadNotifications().map((notification) => notification.id);
-  const openNotification = useOpenNotification();
+  const needsPushHint = useNeedsPushHint();
   const markInboxRead = useMarkInboxRead();
 
   function markAllRead() {
@@ -52,14 +54,22 @@ export function InboxList({ notifications, query }) {
           period={period}
           now={now}
           isUnread={unreadIds.includes(notification.id)}
-          onPress={openNotification}
         />
       </ListCardItem>
     );
   }
 
   const items = buildInboxItems(notifications, now);
-  return <VirtualList items={items} renderItem={renderItem} query={query} empty={<InboxEmptyView />} isJoined />;
+  return (
+    <VirtualList
+      items={items}
+      renderItem={renderItem}
+      query={query}
+      header={needsPushHint && <PushHint />}
+      empty={<InboxEmptyView />}
+      isJoined
+    />
+  );
 }
 
 const styles = StyleSheet.create({

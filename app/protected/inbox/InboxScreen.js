@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { PushHint } from '../../../components/PushHint.js';
 import { QueryView, RoundButton, Screen, SkeletonRows, StackHeader } from '../../../components/ui/index.js';
 import { useInbox } from '../../../hooks/inbox.js';
 import { InboxList } from './InboxList.js';
@@ -9,16 +8,13 @@ export function InboxScreen({ navigation }) {
   const { t } = useTranslation();
   const inbox = useInbox();
   const header = (
-    <>
-      <StackHeader title={t('inbox.title')}>
-        <RoundButton
-          icon="settings"
-          label={t('notificationSettings.title')}
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
-      </StackHeader>
-      <PushHint />
-    </>
+    <StackHeader title={t('inbox.title')}>
+      <RoundButton
+        icon="settings"
+        label={t('notificationSettings.title')}
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
+    </StackHeader>
   );
 
   return (

@@ -1,13 +1,15 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, IconTile, Row, Text, Touchable } from '../../../components/ui/index.js';
 import { getWallClock } from '../../../functions/domain/amsterdamTime.js';
 import { formatNotification } from '../../../functions/domain/notifications/formatNotification.js';
-import { NOTIFICATION_KINDS } from '../../../functions/domain/notifications/kinds.js';
+import { useOpenNotification } from '../../../hooks/inbox.js';
 import { CORNER_RADIUS, SPACE } from '../../../lib/design/dimensions.js';
 import { formatDate, formatTimeAgo } from '../../../lib/format/dates.js';
 import { useAppearance } from '../../../providers/AppearanceProvider.js';
+import { getNotificationStyle } from './getNotificationStyle.js';
 
 const TIME_FORMATTERS = {
   today: formatTimeAgo,
@@ -15,17 +17,17 @@ const TIME_FORMATTERS = {
   earlier: (sentAt) => formatDate(getWallClock(sentAt).date),
 };
 
-export function NotificationRow({ notification, period, now, isUnread, onPress }) {
+export const NotificationRow = memo(function NotificationRow({ notification, period, now, isUnread }) {
   const { t, i18n } = useTranslation();
   const { colors } = useAppearance();
-  const { icon, tone } = NOTIFICATION_KINDS[notification.kind];
+  const openNotification = useOpenNotification();
   const { title, body } = formatNotification(notification, i18n.language);
   const time = TIME_FORMATTERS[period](notification.sentAt, now);
   const label = [isUnread && t('inbox.unread'), title, body, time].filter(Boolean).join(', ');
 
   return (
-    <Touchable aria-label={label} onPress={() => onPress(notification)} style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
+    <Touchable aria-label={label} onPress={() => openNotification(notification)} style={styles.row}>
+      <IconTile {...getNotificationStyle(notification)} />
       <Column fills style={styles.texts}>
         <Row justify="space-between" align="flex-start">
           <Text variant={isUnread ? 'rowTitle' : 'strong'}>{title}</Text>
@@ -38,7 +40,7 @@ export function NotificationRow({ notification, period, now, isUnread, onPress }
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.md, paddingVertical: SPACE.md },

@@ -11,6 +11,7 @@ import { watchNotificationArrivals } from '../../../lib/api/inbox.js';
 import { useLanguage } from '../../../providers/LanguageProvider.js';
 import { useServices } from '../../../providers/ServicesProvider.js';
 import { useUserId } from '../../../providers/SessionProvider.js';
+import { getNotificationStyle } from './getNotificationStyle.js';
 
 // An older notification arrived while the app was in the background or offline, and only counts on the bell.
 const MAX_TOAST_AGE_MS = 2 * MINUTE_MS;
@@ -32,14 +33,14 @@ export function useNotificationToasts(navigationRef) {
     if (!NOTIFICATION_KINDS[notification.kind]) {
       return;
     }
-    const { category, icon, tone } = NOTIFICATION_KINDS[notification.kind];
     queryClient.invalidateQueries({ queryKey: queryKeys.inbox('pages') });
-    if (category === 'alerts') {
+    if (NOTIFICATION_KINDS[notification.kind].category === 'alerts') {
       queryClient.invalidateQueries({ queryKey: queryKeys.search() });
     }
     const isRecent = Date.now() - notification.sentAt < MAX_TOAST_AGE_MS;
     if (isRecent && !isThreadOnScreen(notification, navigationRef.getCurrentRoute())) {
       const { title, body } = formatNotification(notification, language);
+      const { icon, tone } = getNotificationStyle(notification);
       showToast({ title, message: body, icon, tone, onPress: () => openNotification(notification) });
     }
   });

@@ -1,6 +1,7 @@
 import { ACCESS } from '../../domain/access.js';
 import { removeDuplicates, splitIntoChunks } from '../../domain/arrays.js';
-import { getRecordsByIds } from '../infrastructure/records.js';
+import { getResponseId } from '../../domain/ids.js';
+import { getRecord, getRecordsByIds } from '../infrastructure/records.js';
 import { listAcceptedMemberships } from '../organisations/memberships.js';
 import { MAX_DISJUNCTION_COUNT } from './findAlertMatches.js';
 
@@ -23,12 +24,21 @@ async function countBusyDates(firestore, userId, dates) {
   return snapshots.reduce((total, snapshot) => total + snapshot.data().count, 0);
 }
 
+/** The partial match that creates a remainder has already notified the responders of its source shift. */
+async function wasNotifiedByMatch(firestore, userId, { sourceShiftId }) {
+  if (!sourceShiftId) {
+    return false;
+  }
+  const response = await getRecord(firestore.doc(`responses/${getResponseId(sourceShiftId, userId)}`));
+  return ['matched', 'declined'].includes(response?.status);
+}
+
 async function buildAlert(firestore, firstShiftId, match) {
   const { userId, filterId } = match;
   const shifts = await listVisibleShifts(firestore, match);
   const dates = removeDuplicates(shifts.map((shift) => shift.date));
   const count = dates.length - (await countBusyDates(firestore, userId, dates));
-  if (count === 0) {
+  if (count === 0 || (await wasNotifiedByMatch(firestore, userId, shifts[0]))) {
     return null;
   }
   const id = `alert_${firstShiftId}_${userId}`;

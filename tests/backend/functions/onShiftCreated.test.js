@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import {
   createAlertScenario,
+  createNeighbour,
   createSavedFilter,
   deliverShiftCreated,
   listFutureDates,
@@ -12,10 +13,12 @@ import {
   postSeries,
   postShift,
 } from '../../support/alerts.js';
+import { callFunction } from '../../support/backend.js';
 import {
   createMembership,
   createOrganisation,
   createPoster,
+  createResponse,
   createSeries,
   createShift,
   getPointNearHome,
@@ -116,6 +119,28 @@ test('a trigger delivered twice changes nothing the second time', async () => {
   await deliverShiftCreated(shift);
 
   assert.deepEqual(await readState(), expectedState);
+});
+
+test('two simultaneous deliveries of a trigger give one push', async () => {
+  const { poster, locum } = await createAlertScenario();
+  const shift = await createShift(poster);
+
+  await Promise.all([deliverShiftCreated(shift), deliverShiftCreated(shift)]);
+
+  assert.equal(listPushPayloads(locum).length, 1);
+});
+
+test('the remainder of a partial match alerts other locums, and not the matched one', async () => {
+  const { poster, locum } = await createAlertScenario();
+  const otherLocum = await createNeighbour(poster);
+  await createSavedFilter(otherLocum);
+  const response = await createResponse(locum, await createShift(poster), { availFrom: '08:00', availTo: '13:00' });
+  const { remainderIds } = await callFunction(poster, 'matchResponse', { responseId: response.id });
+
+  await deliverShiftCreated({ id: remainderIds[0] });
+
+  assert.equal((await listInbox(otherLocum, { kind: 'shift_alert' })).length, 1);
+  assert.equal((await listInbox(locum, { kind: 'shift_alert' })).length, 0);
 });
 
 for (const [description, scenarioFields] of Object.entries({

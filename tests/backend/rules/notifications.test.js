@@ -12,17 +12,13 @@ import {
 } from 'firebase/firestore';
 import { test } from 'node:test';
 
-import { buildNotification } from '../../../functions/src/infrastructure/notifications.js';
-import { createUser, storeRecord } from '../../support/factories.js';
+import { createNotification } from '../../support/alerts.js';
+import { createUser } from '../../support/factories.js';
 import { defineRuleTests } from '../../support/personas.js';
 import { assertFails, getFirestoreAs } from '../../support/rules.js';
 
-function buildDigest(user) {
-  return buildNotification({ userId: user.id, kind: 'alert_digest', path: 'inbox' }, Date.now());
-}
-
 const owner = await createUser();
-const notification = await storeRecord('notifications', buildDigest(owner));
+const { id: notificationId, ...notificationFields } = await createNotification(owner);
 const personas = {
   owner,
   signedOut: null,
@@ -34,7 +30,7 @@ const unverifiedPersonas = {
   suspended: await createUser({ status: 'suspended' }),
 };
 
-function getReference(firestore, { id } = notification) {
+function getReference(firestore, id = notificationId) {
   return doc(firestore, 'notifications', id);
 }
 
@@ -53,14 +49,13 @@ defineRuleTests("mark the owner's notification as read", {
 defineRuleTests('read their own notification', {
   personas: unverifiedPersonas,
   allowed: ['pending'],
-  operation: async (firestore, user) =>
-    getDoc(getReference(firestore, await storeRecord('notifications', buildDigest(user)))),
+  operation: async (firestore, user) => getDoc(getReference(firestore, (await createNotification(user)).id)),
 });
 
 defineRuleTests('create a notification', {
   personas,
   allowed: [],
-  operation: (firestore) => setDoc(getReference(firestore, { id: 'new' }), buildDigest(owner)),
+  operation: (firestore) => setDoc(getReference(firestore, 'new'), notificationFields),
 });
 
 defineRuleTests('delete a notification', {

@@ -12,6 +12,7 @@ import {
   VirtualList,
 } from '../../../../components/ui/index.js';
 import { MAX_SAVED_FILTER_COUNT } from '../../../../functions/domain/limits.js';
+import { useNeedsPushHint } from '../../../../hooks/push.js';
 import { useSavedFilters } from '../../../../hooks/savedFilters.js';
 import { formatReason } from '../../../../lib/format/errors.js';
 import { useSheets } from '../../../../providers/SheetProvider.js';
@@ -26,6 +27,7 @@ export function SavedFiltersScreen() {
   const { t } = useTranslation();
   const { openSheet } = useSheets();
   const query = useSavedFilters();
+  const needsPushHint = useNeedsPushHint();
   const filterCount = query.data?.length ?? 0;
   const max = MAX_SAVED_FILTER_COUNT;
 
@@ -38,15 +40,12 @@ export function SavedFiltersScreen() {
   }
 
   const header = (
-    <>
-      <StackHeader
-        overline={filterCount > 0 && t('savedFilters.count', { filterCount, max })}
-        title={t('savedFilters.title')}
-      >
-        <RoundButton icon="plus" label={t('savedFilters.add')} onPress={addFilter} requiresNetwork />
-      </StackHeader>
-      {query.data?.some((savedFilter) => savedFilter.notify) && <PushHint />}
-    </>
+    <StackHeader
+      overline={filterCount > 0 && t('savedFilters.count', { filterCount, max })}
+      title={t('savedFilters.title')}
+    >
+      <RoundButton icon="plus" label={t('savedFilters.add')} onPress={addFilter} requiresNetwork />
+    </StackHeader>
   );
   const empty = (
     <EmptyView icon="bookmark" title={t('savedFilters.emptyTitle')} message={t('savedFilters.emptyMessage')}>
@@ -57,7 +56,15 @@ export function SavedFiltersScreen() {
   return (
     <Screen header={header} query={query}>
       <QueryView query={query}>
-        {(savedFilters) => <VirtualList items={savedFilters} renderItem={renderFilter} query={query} empty={empty} />}
+        {(savedFilters) => (
+          <VirtualList
+            items={savedFilters}
+            renderItem={renderFilter}
+            query={query}
+            header={needsPushHint && savedFilters.some(({ notify }) => notify) && <PushHint />}
+            empty={empty}
+          />
+        )}
       </QueryView>
     </Screen>
   );
