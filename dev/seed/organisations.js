@@ -5,7 +5,6 @@ import { findPlaceByPostcode } from '../../functions/domain/places.js';
 import { listRecords } from '../../functions/src/infrastructure/records.js';
 
 const RATES_CENTS = { practice_day: 8500, evening: 10746, night: 14053, weekend: 10350, holiday: 15525 };
-const MEMBERSHIP_AGE_MS = 190 * DAY_MS;
 const APPLICATION_AGE_MS = 5 * HOUR_MS;
 
 const ORGANISATIONS = {
@@ -17,6 +16,7 @@ const ORGANISATIONS = {
       kvkNumber: '00000101',
       posts: [...DEFAULT_POSTS, 'Achterwacht'],
     },
+    ageDays: 1500,
     coordinatorId: 'pieter',
     memberIds: ['marieke', 'sanne', 'joost', 'lotte', 'eva', 'andre', 'alexandra'],
     motivationsByUserId: {
@@ -26,20 +26,21 @@ const ORGANISATIONS = {
   },
   eemzicht: {
     details: { name: 'Spoedpost Eemzicht', address: 'Proeflaan 3', postcode: '3813 AB', kvkNumber: '00000102' },
+    ageDays: 120,
     coordinatorId: 'femke',
     memberIds: ['sanne'],
     motivationsByUserId: { joost: 'Ik zoek weekenddiensten in de regio Amersfoort, vanaf volgend kwartaal.' },
   },
   amstelkade: {
     details: { name: 'Huisartsenpost Amstelkade', address: 'Modelkade 80', postcode: '1078 AB', kvkNumber: '00000103' },
+    ageDays: 10,
     coordinatorId: 'ruben',
     memberIds: [],
     motivationsByUserId: {},
   },
 };
 
-function listMembershipFields({ coordinatorId, memberIds, motivationsByUserId }) {
-  const joinedAt = new Date(Date.now() - MEMBERSHIP_AGE_MS);
+function listMembershipFields({ coordinatorId, memberIds, motivationsByUserId }, joinedAt) {
   const appliedAt = new Date(Date.now() - APPLICATION_AGE_MS);
   const acceptedFields = { status: 'accepted', createdAt: joinedAt, decidedAt: joinedAt };
   return [
@@ -58,9 +59,9 @@ export async function seedOrganisations({ firestore }, people) {
   const documents = await listRecords(firestore.collection('documents'));
   const batch = firestore.batch();
 
-  for (const [orgId, { details, ...memberships }] of Object.entries(ORGANISATIONS)) {
+  for (const [orgId, { details, ageDays, ...memberships }] of Object.entries(ORGANISATIONS)) {
     const { placeName, lat, lon } = findPlaceByPostcode(details.postcode);
-    const createdAt = new Date(Date.now() - MEMBERSHIP_AGE_MS);
+    const createdAt = new Date(Date.now() - ageDays * DAY_MS);
     const organisation = { posts: DEFAULT_POSTS, ...details, place: placeName, lat, lon, createdAt };
     batch.set(firestore.doc(`organisations/${orgId}`), organisation);
     batch.set(firestore.doc(`organisations/${orgId}/private/billing`), {
@@ -68,7 +69,7 @@ export async function seedOrganisations({ firestore }, people) {
       vatNote: DEFAULT_VAT_NOTE,
     });
 
-    for (const { userId, ...fields } of listMembershipFields(memberships)) {
+    for (const { userId, ...fields } of listMembershipFields(memberships, createdAt)) {
       const documentIds = documents.filter((document) => document.userId === userId).map((document) => document.id);
       batch.set(
         firestore.doc(`memberships/${getMembershipId(orgId, userId)}`),

@@ -35,3 +35,8 @@ export function isActiveMembership(membership) {
 export function isCoordinatorMembership(membership) {
   return membership?.status === 'accepted' && membership.role === 'coordinator';
 }
+
+/** Returns the fields that an organisation's shifts copy from it. A shift stores only the postcode's digits. */
+export function getShiftLocation({ name, place, postcode, address, lat, lon }) {
+  return { practiceName: name, placeName: place, postcode: postcode.slice(0, 4), address, lat, lon };
+}
