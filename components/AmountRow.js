@@ -1,11 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout.js';
 import { FIXED_CELL_FONT_SCALE } from '../lib/design/dimensions.js';
 import { formatMoney } from '../lib/format/money.js';
 import { CheckMark, Column, ListRow, Text, Touchable } from './ui/index.js';
-
-// Below this width, at normal text size, the title and the amount leave no room for a leading element.
-const MIN_WIDTH_WITH_LEADING = 360;
 
 /** A checkbox as a row's `action`, where tapping the row itself opens it. */
 export function RowCheckbox({ label, isChecked, onPress }) {
@@ -18,7 +16,8 @@ export function RowCheckbox({ label, isChecked, onPress }) {
 
 /** A `ListRow` that ends in an amount, unless `cents` is null. `caption` is an element below the amount. */
 export function AmountRow({ leading, cents, caption, ...rowProps }) {
-  const { width, fontScale } = useWindowDimensions();
+  // In a compact layout, the title and the amount leave no room for `leading`.
+  const isCompact = useIsCompactLayout();
   const trailing = cents !== null && (
     <Column align="flex-end" style={styles.amount}>
       <Text variant="rowTitle" isTabular maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}>
@@ -27,7 +26,7 @@ export function AmountRow({ leading, cents, caption, ...rowProps }) {
       {caption}
     </Column>
   );
-  return <ListRow leading={width / fontScale >= MIN_WIDTH_WITH_LEADING && leading} trailing={trailing} {...rowProps} />;
+  return <ListRow leading={!isCompact && leading} trailing={trailing} {...rowProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { getDisplayStatus } from '../functions/domain/invoices.js';
 import { FIXED_CELL_FONT_SCALE } from '../lib/design/dimensions.js';
 import { INVOICE_STATUS_STYLES } from '../lib/design/invoiceStyles.js';
-import { joinDetails } from '../lib/format/text.js';
 import { AmountRow, RowCheckbox } from './AmountRow.js';
 import { IconTile, ListCardItem, Text } from './ui/index.js';
 
-/** An invoice in a joined list. `detail` follows its number, and `onToggle(invoiceId)` adds a checkbox. */
+/** An invoice in a joined list. `onToggle(invoiceId)` adds a checkbox. */
 export const InvoiceRow = memo(function InvoiceRow({ invoice, title, detail, isFirst, isLast, isChecked, onToggle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,7 +27,7 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice, title, detail, isF
       <AmountRow
         leading={!onToggle && <IconTile icon={icon} tone={tone} />}
         title={title}
-        detail={joinDetails(invoice.number, detail)}
+        detail={detail}
         cents={invoice.totalCents}
         caption={
           <Text variant="label" color={tone} maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}>

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ACCESS } from '../functions/domain/access.js';
 import { listMissingBillingDetails } from '../functions/domain/invoices.js';
 import { sumTotalCents } from '../functions/domain/invoiceTotals.js';
 import { useAccount } from '../hooks/account.js';
-import { useOwnInvoices } from '../hooks/invoices.js';
-import { useToday } from '../hooks/useNow.js';
 import { formatBillingDetails, formatInvoicePeriod, formatInvoicesSummary } from '../lib/format/invoices.js';
 import { formatMoney } from '../lib/format/money.js';
 import { joinDetails } from '../lib/format/text.js';
@@ -49,13 +46,9 @@ function YearTotalCard({ year, invoices }) {
   );
 }
 
-/** The user's invoices and their total, one year at a time: those of `orgId`, or of every organisation. */
-export function OwnInvoiceList({ orgId }) {
+/** Shows the result of `useOwnInvoicesByYear`: the invoices of `orgId`, or those of every organisation. */
+export function OwnInvoiceList({ orgId, year, query, showPreviousYear, showNextYear }) {
   const { t } = useTranslation();
-  const currentYear = Number(useToday().slice(0, 4));
-  const [year, setYear] = useState(currentYear);
-  const query = useOwnInvoices(year);
-  const showPreviousYear = () => setYear(year - 1);
 
   function renderList(yearInvoices) {
     const invoices = yearInvoices.filter((invoice) => !orgId || invoice.orgId === orgId);
@@ -79,7 +72,7 @@ export function OwnInvoiceList({ orgId }) {
           <InvoiceRow
             invoice={invoice}
             title={formatInvoicePeriod(invoice)}
-            detail={!orgId && invoice.customer.name}
+            detail={orgId ? invoice.number : `${invoice.customer.name}\n${invoice.number}`}
             isFirst={index === 0}
             isLast={index === invoices.length - 1}
           />
@@ -96,7 +89,7 @@ export function OwnInvoiceList({ orgId }) {
           previousLabel={t('invoices.previousYear')}
           nextLabel={t('invoices.nextYear')}
           onPrevious={showPreviousYear}
-          onNext={year < currentYear ? () => setYear(year + 1) : undefined}
+          onNext={showNextYear}
         />
       </ScreenSection>
       <QueryView query={query} skeleton={<InvoicesSkeleton />}>

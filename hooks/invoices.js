@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import {
   creditInvoice,
@@ -16,6 +17,7 @@ import { useUserId } from '../providers/SessionProvider.js';
 import { findCachedRecord } from './findCachedRecord.js';
 import { queryKeys } from './queryKeys.js';
 import { useFetchQuery } from './useFetchQuery.js';
+import { useToday } from './useNow.js';
 import { usePagedQuery } from './usePagedQuery.js';
 import { useShareFile } from './useShareFile.js';
 import { useWriteMutation } from './useWriteMutation.js';
@@ -25,12 +27,21 @@ const INVOICE_KEYS = [...INVOICE_LIST_KEYS, queryKeys.invoice()];
 // Issuing locks roster entries and crediting frees them.
 const INVOICE_AND_ROSTER_KEYS = [...INVOICE_KEYS, queryKeys.rosterEditor()];
 
-export function useOwnInvoices(year) {
+/** Pages the user's invoices by year, from the current one. `showNextYear` is null in the current year. */
+export function useOwnInvoicesByYear() {
   const userId = useUserId();
-  return useFetchQuery({
+  const currentYear = Number(useToday().slice(0, 4));
+  const [year, setYear] = useState(currentYear);
+  const query = useFetchQuery({
     queryKey: queryKeys.ownInvoices(year),
     fetchData: (firebase) => fetchOwnInvoices(firebase, { userId, year }),
   });
+  return {
+    year,
+    query,
+    showPreviousYear: () => setYear(year - 1),
+    showNextYear: year < currentYear ? () => setYear(year + 1) : null,
+  };
 }
 
 /** Starts from the copy in a cached list, so that an invoice opens at once, and offline. */

@@ -3,7 +3,7 @@ import { getMonth, getMonthRange } from '../../functions/domain/dates.js';
 import { formatHours } from '../../functions/domain/hours.js';
 import { sumTotalHours } from '../../functions/domain/invoiceTotals.js';
 import { i18n } from '../i18n/index.js';
-import { formatDateRange, formatDateTitle } from './dates.js';
+import { formatDate, formatDateRange, formatDateTitle } from './dates.js';
 import { capitaliseText, formatList, joinDetails } from './text.js';
 
 /** `7,5 uur` or `0:50 uur`. Unlike `formatDuration` it never rounds, so the amount beside it can be checked. */
@@ -21,6 +21,11 @@ export function formatInvoicePeriod({ periodFrom, periodTo }) {
   const { dateFrom, dateTo } = getMonthRange(getMonth(periodFrom));
   const isWholeMonth = periodFrom === dateFrom && periodTo === dateTo;
   return isWholeMonth ? formatDateTitle(periodFrom, 'monthYear') : formatDateRange(periodFrom, periodTo);
+}
+
+/** `2027-0042 · januari` */
+export function formatInvoiceReference({ number, periodFrom }) {
+  return joinDetails(number, formatDate(periodFrom, 'month'));
 }
 
 /** `41 facturen · 812 uur` */

@@ -13,7 +13,7 @@ import {
   VirtualList,
 } from '../../../components/ui/index.js';
 import { useOrganisationInvoices } from '../../../hooks/invoices.js';
-import { formatDate } from '../../../lib/format/dates.js';
+import { formatInvoiceReference } from '../../../lib/format/invoices.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { ViewProposalsButton } from './ViewProposalsButton.js';
 
@@ -34,7 +34,7 @@ export function AllInvoicesSegment({ orgId }) {
       <InvoiceRow
         invoice={invoice}
         title={invoice.supplier.name}
-        detail={formatDate(invoice.periodFrom, 'month')}
+        detail={formatInvoiceReference(invoice)}
         isFirst={index === 0}
         isLast={index === query.data.length - 1}
       />

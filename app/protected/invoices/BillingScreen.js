@@ -1,6 +1,5 @@
 import { friendlyFormatIBAN } from 'ibantools';
 import { useTranslation } from 'react-i18next';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import {
   ActionBar,
@@ -19,19 +18,20 @@ import { billingSchema } from '../../../functions/domain/schemas/billing.js';
 import { useAccount } from '../../../hooks/account.js';
 import { useUpdateBilling } from '../../../hooks/invoices.js';
 import { useForm } from '../../../hooks/useForm.js';
+import { useNextField } from '../../../hooks/useNextField.js';
 import { formatBillingDetails } from '../../../lib/format/invoices.js';
 
-const NEXT_FIELD_PROPS = {
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
-};
 const CODE_PROPS = { autoCapitalize: 'characters', autoCorrect: false };
 
 export function BillingScreen({ navigation }) {
   const { t } = useTranslation();
   const account = useAccount();
   const update = useUpdateBilling();
+  const [addressRef, businessNameProps] = useNextField();
+  const [postcodeRef, addressProps] = useNextField();
+  const [placeRef, postcodeProps] = useNextField();
+  const [kvkNumberRef, placeProps] = useNextField();
+  const [ibanRef, kvkNumberProps] = useNextField();
 
   function handleSaved(billing) {
     const details = formatBillingDetails(listMissingBillingDetails(billing));
@@ -51,20 +51,27 @@ export function BillingScreen({ navigation }) {
       <DiscardGuard hasChanges={form.dirty} mutation={update} />
       <ScrollContent>
         <Text color="secondaryText">{t('billing.introduction')}</Text>
-        <TextField {...bindField('businessName')} {...NEXT_FIELD_PROPS} textContentType="organizationName" />
-        <TextField {...bindField('address')} {...NEXT_FIELD_PROPS} autoComplete="street-address" />
+        <TextField {...bindField('businessName')} {...businessNameProps} textContentType="organizationName" />
+        <TextField {...bindField('address')} {...addressProps} ref={addressRef} autoComplete="street-address" />
         <Row gap="md" align="flex-start">
           <TextField
             {...bindField('postcode')}
-            {...NEXT_FIELD_PROPS}
+            {...postcodeProps}
+            ref={postcodeRef}
             {...CODE_PROPS}
             autoComplete="postal-code"
             fills
           />
-          <TextField {...bindField('place')} {...NEXT_FIELD_PROPS} textContentType="addressCity" fills />
+          <TextField {...bindField('place')} {...placeProps} ref={placeRef} textContentType="addressCity" fills />
         </Row>
-        <TextField {...bindField('kvkNumber')} {...NEXT_FIELD_PROPS} keyboardType="number-pad" />
-        <TextField {...bindField('iban')} {...CODE_PROPS} returnKeyType="done" onSubmitEditing={form.submitForm} />
+        <TextField {...bindField('kvkNumber')} {...kvkNumberProps} ref={kvkNumberRef} keyboardType="number-pad" />
+        <TextField
+          {...bindField('iban')}
+          {...CODE_PROPS}
+          ref={ibanRef}
+          returnKeyType="done"
+          onSubmitEditing={form.submitForm}
+        />
       </ScrollContent>
       <ActionBar error={update.error}>
         <SubmitButton label={t('common.save')} mutation={update} onPress={form.submitForm} />

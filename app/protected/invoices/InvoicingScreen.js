@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorGate } from '../../../components/CoordinatorGate.js';
 import { DiscardGuard, RoundButton, Screen, SegmentedControl, StackHeader } from '../../../components/ui/index.js';
 import { AllInvoicesSegment } from './AllInvoicesSegment.js';
 import { OutstandingSegment } from './OutstandingSegment.js';
@@ -34,11 +35,13 @@ export function InvoicingScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header}>
-      <DiscardGuard hasChanges={edits.hasEdits} />
-      {segment === 'proposals' && <ProposalsSegment orgId={orgId} requestedMonth={month} edits={edits} />}
-      {segment === 'outstanding' && <OutstandingSegment orgId={orgId} />}
-      {segment === 'all' && <AllInvoicesSegment orgId={orgId} />}
-    </Screen>
+    <CoordinatorGate orgId={orgId}>
+      <Screen header={header}>
+        <DiscardGuard hasChanges={edits.hasEdits} />
+        {segment === 'proposals' && <ProposalsSegment orgId={orgId} requestedMonth={month} edits={edits} />}
+        {segment === 'outstanding' && <OutstandingSegment orgId={orgId} />}
+        {segment === 'all' && <AllInvoicesSegment orgId={orgId} />}
+      </Screen>
+    </CoordinatorGate>
   );
 }

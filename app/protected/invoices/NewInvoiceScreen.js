@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorGate } from '../../../components/CoordinatorGate.js';
 import { MemberPickerSheet } from '../../../components/MemberPickerSheet.js';
 import {
   ActionBar,
@@ -46,26 +47,28 @@ export function NewInvoiceScreen({ navigation, route }) {
   }
 
   return (
-    <Screen header={<StackHeader overline={t('invoicing.overline')} title={t('invoiceEditor.newTitle')} isModal />}>
-      <DiscardGuard hasChanges={form.dirty && !issuedInvoiceId} />
-      <ScrollContent>
-        <SelectField
-          icon="user"
-          label={t('invoiceEditor.member')}
-          valueText={form.values.userName}
-          placeholder={t('common.choose')}
-          error={form.getFieldError('userId')}
-          onPress={() => openSheet(MemberPickerSheet, { orgId, onPick: setMember })}
-        />
-        <Row gap="md" align="flex-start">
-          <DateField {...form.bindField('periodFrom')} label={t('invoiceEditor.periodFrom')} fills />
-          <DateField {...form.bindField('periodTo')} label={t('invoiceEditor.periodTo')} fills />
-        </Row>
-        <InvoiceLinesField {...form.bindField('lines')} label={t('invoiceDetail.lines')} />
-      </ScrollContent>
-      <ActionBar>
-        <Button label={t('invoiceEditor.issue')} onPress={form.submitForm} requiresNetwork fills />
-      </ActionBar>
-    </Screen>
+    <CoordinatorGate orgId={orgId}>
+      <Screen header={<StackHeader overline={t('invoicing.overline')} title={t('invoiceEditor.newTitle')} isModal />}>
+        <DiscardGuard hasChanges={form.dirty && !issuedInvoiceId} />
+        <ScrollContent>
+          <SelectField
+            icon="user"
+            label={t('invoiceEditor.member')}
+            valueText={form.values.userName}
+            placeholder={t('common.choose')}
+            error={form.getFieldError('userId')}
+            onPress={() => openSheet(MemberPickerSheet, { orgId, onPick: setMember })}
+          />
+          <Row gap="md" align="flex-start">
+            <DateField {...form.bindField('periodFrom')} label={t('invoiceEditor.periodFrom')} fills />
+            <DateField {...form.bindField('periodTo')} label={t('invoiceEditor.periodTo')} fills />
+          </Row>
+          <InvoiceLinesField {...form.bindField('lines')} label={t('invoiceDetail.lines')} />
+        </ScrollContent>
+        <ActionBar>
+          <Button label={t('invoiceEditor.issue')} onPress={form.submitForm} requiresNetwork fills />
+        </ActionBar>
+      </Screen>
+    </CoordinatorGate>
   );
 }

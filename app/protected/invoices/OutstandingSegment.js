@@ -8,7 +8,7 @@ import { ActionBar, Button, EmptyView, QueryView, VirtualList } from '../../../c
 import { toggleItem } from '../../../functions/domain/arrays.js';
 import { sumTotalCents } from '../../../functions/domain/invoiceTotals.js';
 import { useOutstandingInvoices } from '../../../hooks/invoices.js';
-import { formatInvoicePeriod, formatInvoicesSummary } from '../../../lib/format/invoices.js';
+import { formatInvoiceReference, formatInvoicesSummary } from '../../../lib/format/invoices.js';
 import { formatMoney } from '../../../lib/format/money.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { PaymentSheet } from './PaymentSheet.js';
@@ -69,7 +69,7 @@ function OutstandingList({ invoices, query }) {
           <InvoiceRow
             invoice={invoice}
             title={invoice.supplier.name}
-            detail={formatInvoicePeriod(invoice)}
+            detail={formatInvoiceReference(invoice)}
             isFirst={index === 0}
             isLast={index === invoices.length - 1}
             isChecked={selectedIds.includes(invoice.id)}

@@ -1,5 +1,7 @@
 import { OwnInvoiceList } from '../../../../components/OwnInvoiceList.js';
+import { useOwnInvoicesByYear } from '../../../../hooks/invoices.js';
 
 export function InvoicesSection({ organisation }) {
-  return <OwnInvoiceList orgId={organisation.id} />;
+  const invoicesByYear = useOwnInvoicesByYear();
+  return <OwnInvoiceList orgId={organisation.id} {...invoicesByYear} />;
 }
