@@ -13,11 +13,12 @@ import { Badge, Card, Column, Text } from './ui/index.js';
 const RELATION_STYLES = {
   own: { tone: 'neutral', icon: 'user' },
   responded: { tone: 'info', icon: 'send' },
+  busy: { tone: 'warning', icon: 'slash' },
   conflict: { tone: 'warning', icon: 'alert-triangle' },
 };
 
 /** An open shift in a list of offers. `relation` comes from `useShiftRelation`. */
-export const OfferedShiftCard = memo(function OfferedShiftCard({ shift, distanceKm, relation }) {
+export const OfferedShiftCard = memo(function OfferedShiftCard({ shift, distanceKm, relation, ...cardProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const seriesBadge = shift.seriesSize > 1 && (
@@ -37,6 +38,7 @@ export const OfferedShiftCard = memo(function OfferedShiftCard({ shift, distance
       badges={relation ? <Badge label={t(`shiftRelations.${relation}`)} {...RELATION_STYLES[relation]} /> : seriesBadge}
       trailing={rateText}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+      {...cardProps}
     />
   );
 });

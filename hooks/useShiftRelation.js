@@ -3,7 +3,7 @@ import { useUserId } from '../providers/SessionProvider.js';
 import { useUpcomingBookings } from './bookings.js';
 import { useOwnResponses } from './ownResponses.js';
 
-/** Returns `getRelation(shift)`: what an open shift is to the user, as `own`, `responded`, `conflict` or null. */
+/** Returns `getRelation(shift)`: what an open shift is to the user, as own, responded, conflict, busy or null. */
 export function useShiftRelation() {
   const userId = useUserId();
   const { data: responses = [] } = useOwnResponses();
@@ -16,6 +16,10 @@ export function useShiftRelation() {
     if (responses.some((response) => response.shiftId === shift.id && response.status === 'sent')) {
       return 'responded';
     }
-    return findConflictingBooking(bookings, shift) ? 'conflict' : null;
+    const booking = findConflictingBooking(bookings, shift);
+    if (!booking) {
+      return null;
+    }
+    return booking.source === 'busy' ? 'busy' : 'conflict';
   };
 }

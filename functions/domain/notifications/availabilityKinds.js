@@ -1,1 +1,3 @@
-export const AVAILABILITY_KINDS = {};
+export const AVAILABILITY_KINDS = {
+  locum_requested: { category: 'matching', icon: 'user-check', tone: 'brand' },
+};

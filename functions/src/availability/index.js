@@ -1,1 +1,2 @@
-export {};
+export { inviteLocumToShifts } from './inviteLocumToShifts.js';
+export { listAvailableLocums } from './listAvailableLocums.js';
