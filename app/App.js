@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ToastHost } from '../components/ui/index.js';
 import { PERSISTED_QUERY_NAMES } from '../hooks/queryKeys.js';
 import { FONT_SOURCES } from '../lib/design/fonts.js';
+import { cachePersister } from '../lib/services/cachePersister.js';
 import { AppearanceProvider } from '../providers/AppearanceProvider.js';
 import { LanguageProvider } from '../providers/LanguageProvider.js';
 import { LinkProvider } from '../providers/LinkProvider.js';
@@ -21,9 +22,10 @@ import { AccountGuard } from './navigation/AccountGuard.js';
 // Hidden by whichever screen shows first, once the session is known.
 SplashScreen.preventAutoHideAsync();
 
+/** A crash discards the stored cache, because damaged data in it would crash every later start too. */
 function AppContent() {
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen}>
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={cachePersister.removeClient}>
       <SessionProvider>
         <QueryProvider persistedNames={PERSISTED_QUERY_NAMES}>
           <AccountGuard />

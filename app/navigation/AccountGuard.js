@@ -2,6 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 
 import { useAccountQuery } from '../../hooks/account.js';
+import { useFileCleanup } from '../../hooks/files.js';
+import { useCacheEviction } from '../../hooks/useCacheEviction.js';
 import { useHideSplashScreen } from '../../hooks/useHideSplashScreen.js';
 import { useAppearance } from '../../providers/AppearanceProvider.js';
 import { useUserId } from '../../providers/SessionProvider.js';
@@ -17,6 +19,8 @@ export function AccountGuard() {
   const account = accountQuery.data ?? null;
   const routes = useMemo(() => ROUTES.filter((route) => route.access(account)), [account]);
   useHideSplashScreen();
+  useCacheEviction(account);
+  useFileCleanup(account);
 
   return (
     <>
