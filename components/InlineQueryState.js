@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../hooks/useIsOnline.js';
-import { Button, ErrorAlert, InlineAlert, SkeletonRows, Column } from './ui/index.js';
+import { Button, Column, ErrorAlert, InlineAlert, SkeletonRows } from './ui/index.js';
 
 /** The offline, error or loading state of a `query` without data that fills only part of a screen or sheet. */
 export function InlineQueryState({ query, rowCount = 3 }) {

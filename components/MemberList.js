@@ -3,27 +3,29 @@ import { useTranslation } from 'react-i18next';
 
 import { matchesSearchText } from '../functions/domain/text.js';
 import { useMembers } from '../hooks/members.js';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout.js';
 import { joinDetails } from '../lib/format/text.js';
 import { useUserId } from '../providers/SessionProvider.js';
+import { RowList } from './RowList.js';
 import {
   Avatar,
   Badge,
   EmptyView,
-  ListCardItem,
+  ListCard,
   ListRow,
   QueryView,
   ScreenSection,
   SearchField,
   SectionTitle,
   SkeletonRows,
-  ListCard,
-  VirtualList,
 } from './ui/index.js';
 
 /** An organisation's searchable members, coordinators first. `renderAction(member)` ends a row. */
 export function MemberList({ orgId, onPress, renderAction }) {
   const { t } = useTranslation();
   const userId = useUserId();
+  // Beside two buttons, an avatar would leave too little room for the name.
+  const hidesAvatars = useIsCompactLayout() && Boolean(renderAction);
   const [searchText, setSearchText] = useState('');
   const query = useMembers(orgId);
   const matches = query.data?.filter((member) => matchesSearchText([member.name], searchText)) ?? [];
@@ -34,7 +36,7 @@ export function MemberList({ orgId, onPress, renderAction }) {
     return (
       <ListRow
         key={member.id}
-        leading={<Avatar name={member.name} />}
+        leading={!hidesAvatars && <Avatar name={member.name} />}
         title={member.name}
         detail={joinDetails(
           t(`roles.${member.userRole}`),
@@ -72,20 +74,7 @@ export function MemberList({ orgId, onPress, renderAction }) {
         <SearchField placeholder={t('members.searchPlaceholder')} value={searchText} onChange={setSearchText} />
       </ScreenSection>
       <QueryView query={query} skeleton={<SkeletonRows count={7} />}>
-        {() => (
-          <VirtualList
-            items={members}
-            renderItem={(member, index) => (
-              <ListCardItem isFirst={index === 0} isLast={index === members.length - 1}>
-                {renderRow(member)}
-              </ListCardItem>
-            )}
-            query={query}
-            header={header}
-            empty={empty}
-            isJoined
-          />
-        )}
+        {() => <RowList items={members} renderRow={renderRow} query={query} header={header} empty={empty} />}
       </QueryView>
     </>
   );

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getToday } from '../functions/domain/amsterdamTime.js';
 import { formatDuration } from '../lib/format/numbers.js';
+import { FigureCard } from './FigureCard.js';
 import { NoteCard } from './NoteCard.js';
-import { Badge, Card, ListCard, ListRow, Row, Text } from './ui/index.js';
+import { Badge, ListCard, ListRow, Text } from './ui/index.js';
 
 export const FORM_STATUS_TONES = { draft: 'neutral', submitted: 'info', approved: 'success', returned: 'warning' };
 
@@ -17,16 +18,12 @@ export function ReregFormHeadline({ form }) {
   const { t } = useTranslation();
   const date = getToday(form.reviewedAt ?? form.submittedAt);
   return (
-    <Card isLarge gap="xs">
-      <Row justify="space-between" wraps>
-        <Text variant="overline">{t('reregistration.workedInYear', { year: form.year })}</Text>
-        <ReregStatusBadge status={form.status} />
-      </Row>
-      <Text variant="display" isTabular>
-        {formatDuration(form.hoursWorked * 60)}
-      </Text>
-      <Text variant="detail">{t(`reregistration.events.${form.status}`, { date })}</Text>
-    </Card>
+    <FigureCard
+      overline={t('reregistration.workedInYear', { year: form.year })}
+      badge={<ReregStatusBadge status={form.status} />}
+      figure={formatDuration(form.hoursWorked * 60)}
+      detail={t(`reregistration.events.${form.status}`, { date })}
+    />
   );
 }
 

@@ -26,18 +26,10 @@ export function useOrganisation(orgId) {
   });
 }
 
-/** The rates and VAT note, which only coordinators may read. */
-export function useOrganisationBilling(orgId) {
-  return useFetchQuery({
-    queryKey: queryKeys.organisationBilling(orgId),
-    fetchData: (firebase) => fetchOrganisationBilling(firebase, orgId),
-  });
-}
-
 /** `data` is `{ organisation, billing }`. It is never cached: saving a stale form would undo a colleague's changes. */
 export function useOrganisationSettings(orgId) {
   return useFetchQuery({
-    queryKey: queryKeys.organisationBilling(orgId, 'settings'),
+    queryKey: queryKeys.organisationBilling(orgId),
     fetchData: async (firebase) => {
       const [organisation, billing] = await Promise.all([
         fetchOrganisation(firebase, orgId),

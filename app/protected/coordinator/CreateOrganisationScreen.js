@@ -12,7 +12,6 @@ import {
   Screen,
   ScrollContent,
   SectionTitle,
-  showSuccessToast,
   StackHeader,
   SubmitButton,
 } from '../../../components/ui/index.js';
@@ -23,6 +22,7 @@ import { joinDetails } from '../../../lib/format/text.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { CoordinatorPickerSheet } from './CoordinatorPickerSheet.js';
 import { OrganisationDetailFields } from './OrganisationDetailFields.js';
+import { useFinishScreen } from './useFinishScreen.js';
 
 const INITIAL_VALUES = { name: '', address: '', postcode: '', kvkNumber: '', coordinatorId: null };
 
@@ -50,19 +50,15 @@ function CoordinatorField({ onChange, error }) {
   );
 }
 
-export function CreateOrganisationScreen({ navigation }) {
+export function CreateOrganisationScreen() {
   const { t } = useTranslation();
   const creation = useCreateOrganisation();
-
-  function handleSuccess(name) {
-    showSuccessToast(t('newOrganisation.created', { name }));
-    navigation.goBack();
-  }
-
+  const finishScreen = useFinishScreen();
   const form = useForm({
     initialValues: INITIAL_VALUES,
     schema: createOrganisationSchema,
-    onSubmit: (input) => creation.mutate(input, { onSuccess: () => handleSuccess(input.name) }),
+    onSubmit: (input) =>
+      creation.mutate(input, { onSuccess: () => finishScreen(t('newOrganisation.created', { name: input.name })) }),
   });
 
   return (

@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReregStatusBadge } from '../../../components/ReregFormSummary.js';
+import { RowList } from '../../../components/RowList.js';
 import {
   Avatar,
   EmptyView,
-  ListCardItem,
   ListRow,
   QueryView,
   ScreenSection,
   SegmentedControl,
   SkeletonRows,
-  VirtualList,
 } from '../../../components/ui/index.js';
 import { useReviewedForms, useSubmittedForms } from '../../../hooks/reregistration.js';
 import { formatDuration } from '../../../lib/format/numbers.js';
@@ -49,14 +48,6 @@ function FormQueue({ orgId }) {
     />
   );
 
-  function renderItem(form, index) {
-    return (
-      <ListCardItem isFirst={index === 0} isLast={index === query.data.length - 1}>
-        <FormRow form={form} />
-      </ListCardItem>
-    );
-  }
-
   return (
     <>
       <ScreenSection>
@@ -64,7 +55,13 @@ function FormQueue({ orgId }) {
       </ScreenSection>
       <QueryView query={query} skeleton={<SkeletonRows />}>
         {(forms) => (
-          <VirtualList key={segment} items={forms} renderItem={renderItem} query={query} empty={empty} isJoined />
+          <RowList
+            key={segment}
+            items={forms}
+            renderRow={(form) => <FormRow form={form} />}
+            query={query}
+            empty={empty}
+          />
         )}
       </QueryView>
     </>

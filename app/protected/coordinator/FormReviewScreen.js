@@ -1,20 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { MemberContactButtons } from '../../../components/MemberContactButtons.js';
 import { ReregFormAnswers, ReregStatusBadge } from '../../../components/ReregFormSummary.js';
 import { StatementExportBar } from '../../../components/StatementExportBar.js';
-import {
-  ActionBar,
-  Button,
-  Card,
-  InlineAlert,
-  QueryView,
-  ScrollContent,
-  SectionTitle,
-  showSuccessToast,
-  SubmitButton,
-} from '../../../components/ui/index.js';
+import { Card, InlineAlert, QueryView, ScrollContent, SectionTitle } from '../../../components/ui/index.js';
 import { getToday } from '../../../functions/domain/amsterdamTime.js';
 import { getReregFormId } from '../../../functions/domain/reregistration.js';
 import { useFormUnderReview, useReviewReregForm, useRosteredWork } from '../../../hooks/reregistration.js';
@@ -22,32 +11,29 @@ import { formatReason } from '../../../lib/format/errors.js';
 import { useUserId } from '../../../providers/SessionProvider.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { CoordinatorScreen } from './CoordinatorScreen.js';
+import { DecisionBar } from './DecisionBar.js';
 import { PersonHeading } from './PersonHeading.js';
 import { ReturnFormSheet } from './ReturnFormSheet.js';
 import { RosterComparison } from './RosterComparison.js';
+import { useFinishScreen } from './useFinishScreen.js';
 
 function FormReview({ form, rosteredWork }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const finishScreen = useFinishScreen();
   const { openSheet } = useSheets();
   const review = useReviewReregForm();
   const { id: formId, status, userName: name } = form;
   const isOwn = useUserId() === form.userId;
 
-  function finishReview(toastTitle) {
-    showSuccessToast(toastTitle);
-    navigation.goBack();
-  }
-
   function approveForm() {
     review.mutate(
       { formId, status: 'approved' },
-      { onSuccess: () => finishReview(t('formReview.approved', { name })) },
+      { onSuccess: () => finishScreen(t('formReview.approved', { name })) },
     );
   }
 
   function confirmReturn() {
-    openSheet(ReturnFormSheet, { form, onSuccess: () => finishReview(t('formReview.returned', { name })) });
+    openSheet(ReturnFormSheet, { form, onSuccess: () => finishScreen(t('formReview.returned', { name })) });
   }
 
   return (
@@ -71,16 +57,12 @@ function FormReview({ form, rosteredWork }) {
       </ScrollContent>
       {status === 'approved' && <StatementExportBar formId={formId} />}
       {status === 'submitted' && !isOwn && (
-        <ActionBar error={review.error}>
-          <Button
-            variant="secondary"
-            label={t('formReview.return')}
-            onPress={confirmReturn}
-            isDisabled={review.isPending}
-            requiresNetwork
-          />
-          <SubmitButton label={t('formReview.approve')} mutation={review} onPress={approveForm} />
-        </ActionBar>
+        <DecisionBar
+          approveLabel={t('formReview.approve')}
+          onApprove={approveForm}
+          mutation={review}
+          refusalProps={{ variant: 'secondary', label: t('formReview.return'), onPress: confirmReturn }}
+        />
       )}
     </>
   );

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { CopyableValue } from '../../../components/CopyableValue.js';
 import { MemberContactButtons } from '../../../components/MemberContactButtons.js';
 import { MembershipBadge } from '../../../components/MembershipBadge.js';
-import { Button, Card, Column, Row, Skeleton, Text } from '../../../components/ui/index.js';
+import { Button, Card, Row, Skeleton, Text } from '../../../components/ui/index.js';
 import { getToday } from '../../../functions/domain/amsterdamTime.js';
 import { useProfile } from '../../../hooks/account.js';
 import { useMembers } from '../../../hooks/members.js';
@@ -28,18 +29,12 @@ export function MemberCard({ membership }) {
           <Text variant="detail">{t(`applications.events.${status}`, { date: getToday(decidedAt ?? createdAt) })}</Text>
         )}
       </Row>
-      {userRole !== 'staff' && (
-        <Column>
-          <Text variant="overline">{t('applications.registerNumber')}</Text>
-          {profile ? (
-            <Text variant="figure" isTabular selectable>
-              {profile.registerNumber}
-            </Text>
-          ) : (
-            <Skeleton width={160} height={28} />
-          )}
-        </Column>
-      )}
+      {userRole !== 'staff' &&
+        (profile ? (
+          <CopyableValue label={t('applications.registerNumber')} value={profile.registerNumber} />
+        ) : (
+          <Skeleton width={190} height={48} />
+        ))}
       <Row>
         <Button
           variant="tinted"

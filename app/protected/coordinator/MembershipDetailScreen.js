@@ -1,49 +1,37 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { NoteCard } from '../../../components/NoteCard.js';
-import {
-  ActionBar,
-  Button,
-  QueryView,
-  ScrollContent,
-  SectionTitle,
-  showSuccessToast,
-  SubmitButton,
-} from '../../../components/ui/index.js';
+import { QueryView, ScrollContent, SectionTitle } from '../../../components/ui/index.js';
 import { getMembershipId } from '../../../functions/domain/ids.js';
 import { isActiveMembership } from '../../../functions/domain/organisations.js';
 import { useMembership, useReviewMembership } from '../../../hooks/members.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { CoordinatorScreen } from './CoordinatorScreen.js';
+import { DecisionBar } from './DecisionBar.js';
 import { MemberCard } from './MemberCard.js';
 import { MemberSettings } from './MemberSettings.js';
 import { MembershipDocuments } from './MembershipDocuments.js';
 import { RejectApplicationSheet } from './RejectApplicationSheet.js';
+import { useFinishScreen } from './useFinishScreen.js';
 
 function MembershipDetail({ membership }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const finishScreen = useFinishScreen();
   const { openSheet } = useSheets();
   const review = useReviewMembership();
   const { id: membershipId, status, userName: name } = membership;
 
-  function finishReview(toastTitle) {
-    showSuccessToast(toastTitle);
-    navigation.goBack();
-  }
-
   function acceptApplication() {
     review.mutate(
       { membershipId, status: 'accepted' },
-      { onSuccess: () => finishReview(t('applications.accepted', { name })) },
+      { onSuccess: () => finishScreen(t('applications.accepted', { name })) },
     );
   }
 
   function confirmRejection() {
     openSheet(RejectApplicationSheet, {
       membership,
-      onSuccess: () => finishReview(t('applications.rejected', { name })),
+      onSuccess: () => finishScreen(t('applications.rejected', { name })),
     });
   }
 
@@ -62,16 +50,12 @@ function MembershipDetail({ membership }) {
         {status === 'accepted' && <MemberSettings membership={membership} />}
       </ScrollContent>
       {status === 'applied' && (
-        <ActionBar error={review.error}>
-          <Button
-            variant="danger"
-            label={t('applications.reject')}
-            onPress={confirmRejection}
-            isDisabled={review.isPending}
-            requiresNetwork
-          />
-          <SubmitButton label={t('applications.accept')} mutation={review} onPress={acceptApplication} />
-        </ActionBar>
+        <DecisionBar
+          approveLabel={t('applications.accept')}
+          onApprove={acceptApplication}
+          mutation={review}
+          refusalProps={{ variant: 'danger', label: t('applications.reject'), onPress: confirmRejection }}
+        />
       )}
     </>
   );

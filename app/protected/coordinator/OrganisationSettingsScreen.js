@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,7 +8,6 @@ import {
   Row,
   ScrollContent,
   SectionTitle,
-  showSuccessToast,
   SubmitButton,
   Text,
   TextField,
@@ -24,6 +22,7 @@ import { SHIFT_TYPE_STYLES } from '../../../lib/design/shiftStyles.js';
 import { CoordinatorScreen } from './CoordinatorScreen.js';
 import { OrganisationDetailFields } from './OrganisationDetailFields.js';
 import { PostsField } from './PostsField.js';
+import { useFinishScreen } from './useFinishScreen.js';
 
 function getFieldValues({ organisation: { id, name, address, postcode, kvkNumber, posts }, billing }, language) {
   const rateTexts = RATE_KEYS.map((key) => [key, formatCentsInput(billing?.ratesCents[key] ?? null, language)]);
@@ -54,18 +53,13 @@ function RateFields({ form }) {
 
 function SettingsForm({ settings }) {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
+  const finishScreen = useFinishScreen();
   const update = useUpdateOrganisation();
-
-  function handleSuccess() {
-    showSuccessToast(t('organisationSettings.saved'));
-    navigation.goBack();
-  }
 
   const form = useForm({
     initialValues: getFieldValues(settings, i18n.language),
     schema: updateOrganisationSchema,
-    onSubmit: (input) => update.mutate(input, { onSuccess: handleSuccess }),
+    onSubmit: (input) => update.mutate(input, { onSuccess: () => finishScreen(t('organisationSettings.saved')) }),
   });
   const hasVisibleErrors = form.submitCount > 0 && !form.isValid;
 

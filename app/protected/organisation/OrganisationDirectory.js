@@ -3,18 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MembershipBadge } from '../../../components/MembershipBadge.js';
+import { RowList } from '../../../components/RowList.js';
 import {
   Button,
   EmptyView,
   ListCard,
-  ListCardItem,
   ListRow,
   QueryView,
   ScreenSection,
   SearchField,
   SectionTitle,
   SkeletonRows,
-  VirtualList,
 } from '../../../components/ui/index.js';
 import { getDistanceKm } from '../../../functions/domain/geo.js';
 import { getHomePlace } from '../../../functions/domain/users.js';
@@ -57,17 +56,15 @@ export function OrganisationDirectory() {
     navigation.navigate('OrganisationDetail', { orgId });
   }
 
-  function renderItem(organisation, index) {
+  function renderRow(organisation) {
     return (
-      <ListCardItem isFirst={index === 0} isLast={index === query.data.length - 1}>
-        <ListRow
-          icon="briefcase"
-          tone="brand"
-          title={organisation.name}
-          detail={joinDetails(organisation.place, formatDistance(getDistanceKm(home, organisation)))}
-          onPress={() => openOrganisation(organisation.id)}
-        />
-      </ListCardItem>
+      <ListRow
+        icon="briefcase"
+        tone="brand"
+        title={organisation.name}
+        detail={joinDetails(organisation.place, formatDistance(getDistanceKm(home, organisation)))}
+        onPress={() => openOrganisation(organisation.id)}
+      />
     );
   }
 
@@ -94,14 +91,7 @@ export function OrganisationDirectory() {
       </ScreenSection>
       <QueryView query={query} skeleton={<SkeletonRows />}>
         {(organisations) => (
-          <VirtualList
-            items={organisations}
-            renderItem={renderItem}
-            query={query}
-            header={header}
-            empty={empty}
-            isJoined
-          />
+          <RowList items={organisations} renderRow={renderRow} query={query} header={header} empty={empty} />
         )}
       </QueryView>
     </>

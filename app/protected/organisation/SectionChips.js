@@ -22,7 +22,12 @@ export function SectionChips({ names, selectedName, onSelect }) {
   useEffect(revealSelectedChip, [isNearEnd]);
 
   return (
-    <ChipScroller ref={scrollerRef} role="tablist" onContentSizeChange={revealSelectedChip}>
+    <ChipScroller
+      ref={scrollerRef}
+      role="tablist"
+      onLayout={revealSelectedChip}
+      onContentSizeChange={revealSelectedChip}
+    >
       {names.map((name) => (
         <Chip
           key={name}

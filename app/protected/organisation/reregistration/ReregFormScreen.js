@@ -11,21 +11,26 @@ import {
   StackHeader,
   UnavailableView,
 } from '../../../../components/ui/index.js';
+import { isCoordinatorMembership } from '../../../../functions/domain/organisations.js';
 import { isEditableForm, listFormYears } from '../../../../functions/domain/reregistration.js';
 import { combineQueries } from '../../../../hooks/combineQueries.js';
 import { useOwnMembership } from '../../../../hooks/ownMemberships.js';
 import { useOwnReregForms, useRosteredWork, useSubmitReregForm } from '../../../../hooks/reregistration.js';
 import { useNow } from '../../../../hooks/useNow.js';
+import { formatReason } from '../../../../lib/format/errors.js';
 import { useUserId } from '../../../../providers/SessionProvider.js';
 import { ReregFormEditor } from './ReregFormEditor.js';
 
-function LockedForm({ form }) {
+function LockedForm({ form, membership }) {
   const { t } = useTranslation();
+  const reviewNotice = isCoordinatorMembership(membership)
+    ? formatReason('OWN_FORM')
+    : t('reregistration.awaitingReview');
   return (
     <>
       <ScrollContent>
         <ReregFormHeadline form={form} />
-        {form.status === 'submitted' && <InlineAlert icon="clock" message={t('reregistration.awaitingReview')} />}
+        {form.status === 'submitted' && <InlineAlert icon="clock" message={reviewNotice} />}
         <ReregFormAnswers form={form} />
       </ScrollContent>
       {form.status === 'approved' && <StatementExportBar formId={form.id} />}
@@ -54,7 +59,7 @@ export function ReregFormScreen({ route }) {
   function renderContent({ membership, forms, rosteredWork }) {
     const storedForm = forms.find((form) => form.year === year) ?? null;
     if (!isEditableForm(storedForm)) {
-      return <LockedForm form={storedForm} />;
+      return <LockedForm form={storedForm} membership={membership} />;
     }
     if (membership?.status !== 'accepted' || (!storedForm && !isOpenYear)) {
       return <UnavailableView />;

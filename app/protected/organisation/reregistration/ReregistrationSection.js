@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { FigureCard } from '../../../../components/FigureCard.js';
 import { FORM_STATUS_TONES, ReregStatusBadge } from '../../../../components/ReregFormSummary.js';
 import {
-  Card,
+  Button,
   EmptyView,
   ListCard,
   ListRow,
@@ -12,26 +13,32 @@ import {
   SectionTitle,
   Skeleton,
   SkeletonRows,
-  Text,
 } from '../../../../components/ui/index.js';
 import { removeDuplicates } from '../../../../functions/domain/arrays.js';
 import { sumHours } from '../../../../functions/domain/hours.js';
-import { listFormYears } from '../../../../functions/domain/reregistration.js';
+import { isEditableForm, listFormYears } from '../../../../functions/domain/reregistration.js';
 import { useOwnReregForms } from '../../../../hooks/reregistration.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { formatDuration } from '../../../../lib/format/numbers.js';
 
-function ApprovedHoursCard({ forms }) {
+/** Offers last year's form for as long as it has not been submitted. */
+function ApprovedHoursCard({ forms, lastYear, onOpenYear }) {
   const { t } = useTranslation();
   const approvedHours = forms.filter((form) => form.status === 'approved').map((form) => form.hoursWorked);
+  const lastYearForm = forms.find((form) => form.year === lastYear) ?? null;
   return (
-    <Card isLarge gap="xs">
-      <Text variant="overline">{t('reregistration.approvedHours')}</Text>
-      <Text variant="display" isTabular>
-        {formatDuration(sumHours(approvedHours) * 60)}
-      </Text>
-      <Text variant="detail">{t('reregistration.explanation')}</Text>
-    </Card>
+    <FigureCard
+      overline={t('reregistration.approvedHours')}
+      figure={formatDuration(sumHours(approvedHours) * 60)}
+      detail={t('reregistration.explanation')}
+    >
+      {isEditableForm(lastYearForm) && (
+        <Button
+          label={t(lastYearForm ? 'reregistration.finishYear' : 'reregistration.startYear', { year: lastYear })}
+          onPress={() => onOpenYear(lastYear)}
+        />
+      )}
+    </FigureCard>
   );
 }
 
@@ -58,7 +65,12 @@ export function ReregistrationSection({ organisation, membership }) {
   const navigation = useNavigation();
   const query = useOwnReregForms(organisation.id);
   const storedYears = query.data?.map((form) => form.year) ?? [];
-  const years = removeDuplicates([...listFormYears(useNow()), ...storedYears]).sort((left, right) => right - left);
+  const formYears = listFormYears(useNow());
+  const years = removeDuplicates([...formYears, ...storedYears]).sort((left, right) => right - left);
+
+  function openYear(year) {
+    navigation.navigate('ReregForm', { orgId: organisation.id, year: String(year) });
+  }
 
   if (membership.userRole === 'staff') {
     return <EmptyView icon="award" title={t('reregistration.staffTitle')} message={t('reregistration.staffMessage')} />;
@@ -66,7 +78,7 @@ export function ReregistrationSection({ organisation, membership }) {
 
   const skeleton = (
     <>
-      <Skeleton height={132} />
+      <Skeleton height={192} />
       <SkeletonRows />
     </>
   );
@@ -74,7 +86,7 @@ export function ReregistrationSection({ organisation, membership }) {
     <QueryView query={query} skeleton={skeleton}>
       {(forms) => (
         <ScrollContent query={query}>
-          <ApprovedHoursCard forms={forms} />
+          <ApprovedHoursCard forms={forms} lastYear={formYears[1]} onOpenYear={openYear} />
           <SectionTitle title={t('reregistration.formsTitle')} />
           <ListCard>
             {years.map((year) => (
@@ -82,7 +94,7 @@ export function ReregistrationSection({ organisation, membership }) {
                 key={year}
                 year={year}
                 form={forms.find((form) => form.year === year)}
-                onPress={() => navigation.navigate('ReregForm', { orgId: organisation.id, year: String(year) })}
+                onPress={() => openYear(year)}
               />
             ))}
           </ListCard>
