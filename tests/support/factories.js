@@ -177,6 +177,7 @@ export function createRosterEntry(organisation, user, fields = {}) {
     status: 'published',
     shiftId: null,
     isOffered: false,
+    previousUserId: null,
     invoiceId: null,
     ...fields,
   });

@@ -1,6 +1,20 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import { DAY_MS } from '../../domain/amsterdamTime.js';
 import { buildNotification, sendPushes } from './notifications.js';
 import { getRecord } from './records.js';
+
+/** A read on a transaction that lost a lock conflict can fail as INVALID_ARGUMENT. As ABORTED, the SDK retries it. */
+function runRetriedTransaction(firestore, updateFunction) {
+  return firestore.runTransaction((transaction) =>
+    updateFunction(transaction).catch((error) => {
+      if (error.code === GrpcStatus.INVALID_ARGUMENT && error.message.includes('Transaction is invalid or closed')) {
+        error.code = GrpcStatus.ABORTED;
+      }
+      throw error;
+    }),
+  );
+}
 
 /**
  * Runs `performAction({ transaction, addNotification })` in one transaction and returns its result.
@@ -14,7 +28,7 @@ export async function runAction(context, performAction) {
   const { firestore, now, user, requestId } = context;
   const receiptReference = requestId && user ? firestore.doc(`requestReceipts/${user.id}_${requestId}`) : null;
 
-  const { result, pushes } = await firestore.runTransaction(async (transaction) => {
+  const { result, pushes } = await runRetriedTransaction(firestore, async (transaction) => {
     const receipt = receiptReference && (await getRecord(receiptReference, transaction));
     if (receipt) {
       return { result: receipt.result, pushes: [] };

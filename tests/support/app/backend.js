@@ -1,2 +1,2 @@
-/** Every function of `support/factories.js` and `support/backend.js`, as provided by `environment.cjs`. */
+/** Every function of the support modules that `environment.cjs` lists. */
 export const backend = globalThis.testBackend;

@@ -1,5 +1,7 @@
 const ReactNativeEnvironment = require(require('jest-expo/ios/jest-preset.js').testEnvironment);
 
+const BACKEND_MODULES = ['accounts', 'alerts', 'backend', 'documents', 'factories', 'invoices'];
+
 /** `structuredClone` turns the sandbox's dates and objects into ones that the Admin SDK recognises. */
 function exposeFunctions(moduleExports) {
   const functionEntries = Object.entries(moduleExports).filter(([, value]) => typeof value === 'function');
@@ -15,9 +17,7 @@ function exposeFunctions(moduleExports) {
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.testBackend = exposeFunctions({
-      ...(await import('../backend.js')),
-      ...(await import('../factories.js')),
-    });
+    const modules = await Promise.all(BACKEND_MODULES.map((name) => import(`../${name}.js`)));
+    this.global.testBackend = exposeFunctions(Object.assign({}, ...modules));
   }
 };

@@ -7,6 +7,8 @@ import { Linking } from 'react-native';
 
 import { App } from '../../../app/App.js';
 import { createEmulatorFirebase } from '../../../dev/emulatorFirebase.js';
+import { createFakeCalendarService } from '../../../dev/fakeCalendarService.js';
+import { createFakeFileService } from '../../../dev/fakeFileService.js';
 import { createFakePush } from '../../../dev/fakePush.js';
 import { TEST_PASSWORD } from '../../../dev/testLogins.js';
 import { signInUser } from '../../../lib/api/session.js';
@@ -53,6 +55,8 @@ export async function renderApp({ user, path, services: serviceOverrides } = {})
   const services = {
     firebase,
     pushService: createFakePush({ token: backend.generateTestId() }),
+    calendarService: createFakeCalendarService(),
+    fileService: createFakeFileService(),
     inputComponents: { DateTimePicker: TestDateTimePicker, SheetTextInput: BottomSheetTextInput },
     ...serviceOverrides,
   };
