@@ -5,7 +5,7 @@ import { cancelShift } from './operations/cancelShift.js';
 import { findChangeRefusalReason } from './operations/changeShift.js';
 import { loadPreviousHolders, returnEntry } from './operations/moveEntry.js';
 import { processItems } from './processItems.js';
-import { loadShiftDetails } from './state/loaders.js';
+import { loadManagedShifts } from './state/loaders.js';
 import { runPlanningAction } from './state/runPlanningAction.js';
 import { findEntryLockReason, getShiftEntry } from './state/selectors.js';
 
@@ -27,9 +27,7 @@ export const cancelShifts = defineCallable({
   schema: shiftIdsSchema,
   handleRequest: (context, { shiftIds }) =>
     runPlanningAction(context, async (state) => {
-      const shifts = await state.shifts.loadByIds(shiftIds);
-      await loadShiftDetails(state, shifts);
-      await loadPreviousHolders(state, shifts);
+      await loadPreviousHolders(state, await loadManagedShifts(state, shiftIds));
 
       const { processedIds, skipped } = processItems(shiftIds, {
         findSkipReason: (id) => findSkipReason(state, state.shifts.get(id)),

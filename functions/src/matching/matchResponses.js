@@ -6,7 +6,7 @@ import { assignSeries } from './operations/changeShift.js';
 import { fillShift } from './operations/fillShift.js';
 import { listRemainders } from './operations/splitShift.js';
 import { processItems } from './processItems.js';
-import { loadOverlappingResponses, loadResponders, loadShiftDetails } from './state/loaders.js';
+import { loadManagedShifts, loadOverlappingResponses, loadResponders } from './state/loaders.js';
 import { runPlanningAction } from './state/runPlanningAction.js';
 import {
   canManageShift,
@@ -18,14 +18,13 @@ import {
 
 async function loadCandidates(state, responseIds) {
   const responses = await state.responses.loadByIds(responseIds);
-  const shifts = await state.shifts.loadByIds(responses.map((response) => response.shiftId));
-  const sentResponses = responses.filter((response) => response.status === 'sent');
-  const locumIds = sentResponses.map((response) => response.userId);
-  await Promise.all([
-    loadShiftDetails(state, shifts),
-    loadResponders(state, sentResponses, shifts),
-    loadOverlappingResponses(state, locumIds, shifts),
-  ]);
+  const shiftIds = responses.map((response) => response.shiftId);
+  const shifts = await loadManagedShifts(state, shiftIds);
+  const candidates = responses.filter(
+    (response) => response.status === 'sent' && shifts.some((shift) => shift.id === response.shiftId),
+  );
+  const locumIds = candidates.map((response) => response.userId);
+  await Promise.all([loadResponders(state, candidates, shifts), loadOverlappingResponses(state, locumIds, shifts)]);
 }
 
 function findSkipReason(state, response) {

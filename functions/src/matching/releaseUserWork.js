@@ -45,8 +45,8 @@ function releaseShift(state, shift, userId) {
     cancelShift(state, shift);
   }
   if (shift.matchedUserId === userId && !findEntryLockReason(state, shift)) {
-    addPosterEvent(state, shift, { kind: 'match_released', path: `shifts/${shift.id}/responses` });
     reopenShift(state, shift, { isLocumWithdrawing: true });
+    addPosterEvent(state, shift, { kind: 'match_released', path: `shifts/${shift.id}/responses` });
   }
 }
 

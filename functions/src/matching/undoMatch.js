@@ -23,16 +23,16 @@ function findRefusalReason(state, shift) {
 }
 
 /** The caller's `explanation` is for the other party and the coordinators, never for other responders. */
-function reportToParties(state, shift, explanation) {
+function reportToParties(state, shift, { locumId, explanation }) {
   const actor = state.user;
-  if (shift.matchedUserId === actor.id) {
+  if (locumId === actor.id) {
     addPosterEvent(state, shift, { kind: 'match_returned', actor, path: `shifts/${shift.id}/responses` });
   } else {
-    addShiftEvent(state, shift, { userId: shift.matchedUserId, kind: 'match_undone', actor });
+    addShiftEvent(state, shift, { userId: locumId, kind: 'match_undone', actor });
     addPosterEvent(state, shift, { kind: 'match_undone', actor });
   }
   if (explanation) {
-    for (const userId of [shift.posterId, shift.matchedUserId, ...listCoordinatorIds(state, shift.organisationId)]) {
+    for (const userId of [shift.posterId, locumId, ...listCoordinatorIds(state, shift.organisationId)]) {
       addRemark(state, userId, 'reason', { reason: explanation });
     }
   }
@@ -52,8 +52,9 @@ export const undoMatch = defineCallable({
       }
       await loadMatchDetails(state, [shift]);
 
-      reportToParties(state, shift, explanation);
-      reopenShift(state, shift, { isLocumWithdrawing: shift.matchedUserId === state.user.id });
+      const locumId = shift.matchedUserId;
+      reopenShift(state, shift, { isLocumWithdrawing: locumId === state.user.id });
+      reportToParties(state, shift, { locumId, explanation });
       return { shiftId };
     }),
 });

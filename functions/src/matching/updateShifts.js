@@ -8,7 +8,7 @@ import { setResponseStatus } from './operations/changeResponses.js';
 import { changeShift, findChangeRefusalReason } from './operations/changeShift.js';
 import { processItems } from './processItems.js';
 import { addRemark, addShiftEvent } from './state/events.js';
-import { loadShiftDetails } from './state/loaders.js';
+import { loadManagedShifts } from './state/loaders.js';
 import { runPlanningAction } from './state/runPlanningAction.js';
 import { listResponses } from './state/selectors.js';
 
@@ -68,7 +68,7 @@ export const updateShifts = defineCallable({
   schema: updateShiftsSchema,
   handleRequest: (context, { shiftIds, changes }) =>
     runPlanningAction(context, async (state) => {
-      await loadShiftDetails(state, await state.shifts.loadByIds(shiftIds));
+      await loadManagedShifts(state, shiftIds);
 
       const { processedIds, skipped } = processItems(shiftIds, {
         findSkipReason: (id) => findSkipReason(state, state.shifts.get(id), changes),

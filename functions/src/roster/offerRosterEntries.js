@@ -1,4 +1,5 @@
 import { ACCESS } from '../../domain/access.js';
+import { getShiftLocation } from '../../domain/organisations.js';
 import { hasEnded } from '../../domain/periods.js';
 import { offerRosterEntriesSchema } from '../../domain/schemas/roster.js';
 import { buildShift } from '../../domain/shifts.js';
@@ -34,13 +35,7 @@ function offerEntry(state, entry, { rateText, notes }) {
       posterId: state.user.id,
       posterName: state.user.name,
       organisationId: organisation.id,
-      practiceName: organisation.name,
-      placeName: organisation.place,
-      // A shift stores only the four digits of a postcode.
-      postcode: organisation.postcode?.slice(0, 4) ?? null,
-      address: organisation.address,
-      lat: organisation.lat,
-      lon: organisation.lon,
+      ...getShiftLocation(organisation),
       rosterEntryId: entry.id,
       post: entry.post,
       type: entry.type,

@@ -12,6 +12,10 @@ function copyWithoutId({ id, ...fields }) {
   return fields;
 }
 
+function getPeriod({ date, start, end }) {
+  return { date, start, end };
+}
+
 /** The copy keeps `createdAt`, so the responder keeps their rank. */
 function carryResponse(state, response, remainderShift) {
   const { coveredPeriod, coveredMinutes } = getCoverage(response, remainderShift);
@@ -28,25 +32,34 @@ function carryResponse(state, response, remainderShift) {
   addRemark(state, response.userId, 'responseCarried');
 }
 
+function createRemainderEntry(state, entry, period) {
+  const offerFields = { shiftId: null, isOffered: false, previousUserId: null };
+  return state.rosterEntries.set({ ...copyWithoutId(entry), ...period, ...offerFields });
+}
+
+/** `sourceShiftId` is the shift that it was cut from. `originalPeriod` is the period before the first cut. */
+function createRemainderShift(state, shift, period, rosterEntryId) {
+  return state.shifts.set(
+    buildShift({
+      ...copyWithoutId(shift),
+      ...period,
+      rosterEntryId,
+      sourceShiftId: shift.id,
+      originalPeriod: shift.originalPeriod ?? getPeriod(shift),
+      createdAt: new Date(state.now),
+    }),
+  );
+}
+
 function createRemainder(state, shift, period, { repostRemainder, otherResponses }) {
   const entry = getShiftEntry(state, shift);
-  const remainderEntry =
-    entry &&
-    state.rosterEntries.set({
-      ...copyWithoutId(entry),
-      ...period,
-      shiftId: null,
-      isOffered: false,
-      previousUserId: null,
-    });
+  const remainderEntry = entry && createRemainderEntry(state, entry, period);
   const entryId = remainderEntry?.id ?? null;
   if (!repostRemainder || hasEnded(period, state.now)) {
     return { ...period, shiftId: null, entryId };
   }
 
-  const remainderShift = state.shifts.set(
-    buildShift({ ...copyWithoutId(shift), ...period, rosterEntryId: entryId, createdAt: new Date(state.now) }),
-  );
+  const remainderShift = createRemainderShift(state, shift, period, entryId);
   if (remainderEntry) {
     Object.assign(remainderEntry, { shiftId: remainderShift.id, isOffered: true });
   }
@@ -56,7 +69,7 @@ function createRemainder(state, shift, period, { repostRemainder, otherResponses
 
 /** Trims `shift` and its roster entry to `coveredPeriod`. The rest of the entry stays with its holder. */
 export function splitShift(state, shift, coveredPeriod, { repostRemainder, otherResponses }) {
-  const originalPeriod = { date: shift.date, start: shift.start, end: shift.end };
+  const originalPeriod = getPeriod(shift);
   const remainders = subtractPeriod(shift, coveredPeriod)
     // The hour that is skipped in March leaves a period without minutes.
     .filter((period) => getDurationMinutes(period) > 0)

@@ -2,6 +2,7 @@
 import { findConflictingBooking } from '../../../domain/bookings.js';
 import { getMembershipId } from '../../../domain/ids.js';
 import { createBookingQueries, restrictToNearbyDates } from '../listBookings.js';
+import { canManageShift } from './selectors.js';
 
 /** Loads the account of each `{ userId, orgId }`, and the membership if `orgId` is not null. */
 export async function loadUsers(state, keys) {
@@ -35,10 +36,23 @@ export async function loadShiftOwners(state, shifts) {
   ]);
 }
 
+function loadResponses(state, shifts) {
+  const shiftIds = shifts.map((shift) => shift.id);
+  return state.responses.loadByField('shiftId', shiftIds);
+}
+
 /** Loads the owners and all responses of `shifts`. */
 export async function loadShiftDetails(state, shifts) {
-  const shiftIds = shifts.map((shift) => shift.id);
-  await Promise.all([loadShiftOwners(state, shifts), state.responses.loadByField('shiftId', shiftIds)]);
+  await Promise.all([loadShiftOwners(state, shifts), loadResponses(state, shifts)]);
+}
+
+/** Loads `shiftIds` with their owners. Returns those that the caller manages, and loads only their responses. */
+export async function loadManagedShifts(state, shiftIds) {
+  const shifts = await state.shifts.loadByIds(shiftIds);
+  await loadShiftOwners(state, shifts);
+  const managedShifts = shifts.filter((shift) => canManageShift(state, shift));
+  await loadResponses(state, managedShifts);
+  return managedShifts;
 }
 
 /**
