@@ -36,7 +36,7 @@ export function AwaitingVerificationScreen({ navigation }) {
         </Text>
         <DecisionReason reason={account.rejectReason} />
         <VerificationSteps account={account} />
-        <PushHint />
+        {account.status === 'pending' && <PushHint />}
         <SectionTitle title={t('verification.meanwhile')} />
         <ListCard>
           <ListRow

@@ -1,12 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Logo } from '../../components/Logo.js';
 import { Column, Text } from '../../components/ui/index.js';
 import { SPACE } from '../../lib/design/dimensions.js';
 
+const COMPACT_WINDOW_HEIGHT = 740;
+
 export function AuthHeading({ title, message }) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <Column gap="xl" style={styles.heading}>
+    <Column gap={isCompact ? 'md' : 'xl'} style={!isCompact && styles.heading}>
       <Logo />
       <Column gap="xs">
         <Text variant="overline">Dienstkring</Text>

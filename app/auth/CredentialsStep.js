@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PersonNameField } from '../../components/PersonNameField.js';
 import { EmailField, PasswordField } from '../../components/ui/index.js';
 import { MIN_PASSWORD_LENGTH } from '../../functions/domain/schemas/registration.js';
-import { useNextField } from './useNextField.js';
+import { useNextField } from '../../hooks/useNextField.js';
 
 export function CredentialsStep({ form, onDone }) {
   const { t } = useTranslation();

@@ -1,23 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import {
-  ActionBar,
-  Avatar,
-  Button,
-  Column,
-  InlineAlert,
-  ListCard,
-  ListRow,
-  Screen,
-  ScrollContent,
-} from '../../components/ui/index.js';
+import { Avatar, Button, InlineAlert, ListCard, ListRow, Screen, ScrollContent } from '../../components/ui/index.js';
 import { getWallClock } from '../../functions/domain/amsterdamTime.js';
 import { INVITE_CODE_LENGTH, parseInviteCode } from '../../functions/domain/invites.js';
 import { CODE_LENGTH_ERROR } from '../../functions/domain/schemas/invites.js';
 import { useInviteValidation } from '../../hooks/registration.js';
 import { isAccessError } from '../../lib/api/errors.js';
 import { formatError, formatReason } from '../../lib/format/errors.js';
+import { AuthActions } from './AuthActions.js';
 import { AuthHeading } from './AuthHeading.js';
 import { InviteCodeField } from './InviteCodeField.js';
 
@@ -44,6 +36,13 @@ export function InviteLandingScreen({ navigation, route }) {
   const isInvalid = error !== null && isAccessError(error);
   const requestError = isInvalid ? null : error;
 
+  function handleCodeChange(nextCode) {
+    setInput({ params: route.params, code: nextCode });
+    if (nextCode.length === INVITE_CODE_LENGTH) {
+      Keyboard.dismiss();
+    }
+  }
+
   function continueToRegister() {
     if (invite) {
       navigation.navigate('Register', { code });
@@ -60,7 +59,7 @@ export function InviteLandingScreen({ navigation, route }) {
         <AuthHeading title={t('landing.title')} message={t('landing.message')} />
         <InviteCodeField
           value={code}
-          onChange={(nextCode) => setInput({ params: route.params, code: nextCode })}
+          onChange={handleCodeChange}
           onSubmitEditing={continueToRegister}
           isChecking={isFetching}
           isValid={Boolean(invite)}
@@ -69,18 +68,19 @@ export function InviteLandingScreen({ navigation, route }) {
         {invite && <InviterCard invite={invite} />}
         {isInvalid && <InlineAlert message={t('landing.invalidMessage')} />}
       </ScrollContent>
-      <ActionBar error={requestError}>
-        <Column gap="sm" fills>
-          <Button
-            label={t(requestError ? 'common.retry' : 'register.createAccount')}
-            onPress={continueToRegister}
-            isLoading={isFetching}
-            isDisabled={isInvalid}
-            requiresNetwork
-          />
-          <Button variant="secondary" label={t('landing.hasAccount')} onPress={() => navigation.navigate('SignIn')} />
-        </Column>
-      </ActionBar>
+      <AuthActions
+        error={requestError}
+        alternativeLabel={t('landing.hasAccount')}
+        onAlternativePress={() => navigation.navigate('SignIn')}
+      >
+        <Button
+          label={t(requestError ? 'common.retry' : 'register.createAccount')}
+          onPress={continueToRegister}
+          isLoading={isFetching}
+          isDisabled={isInvalid}
+          requiresNetwork
+        />
+      </AuthActions>
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Column, FieldFrame, Icon, ListCard, ListRow, Row, Text, TextField } from '../../components/ui/index.js';
 import { findPlaceByPostcode, startsWithPostcode } from '../../functions/domain/places.js';
 import { GP_ROLES } from '../../functions/domain/users.js';
+import { useNextField } from '../../hooks/useNextField.js';
 import { formatReason } from '../../lib/format/errors.js';
-import { useNextField } from './useNextField.js';
 
 const ICONS_BY_ROLE = { practice_holder: 'home', locum: 'briefcase' };
 
@@ -40,14 +40,13 @@ export function PracticeStep({ form, onDone }) {
   return (
     <>
       <RoleField {...form.bindField('role')} />
-      <Column gap="sm">
+      <Column gap="md">
         <Row gap="md" align="flex-start">
           <TextField
             {...form.bindField('postcode')}
             {...postcodeProps}
             label={t('register.postcode')}
             error={isUnknownPostcode ? formatReason('PRACTICE_POSTCODE_UNKNOWN') : form.getFieldError('postcode')}
-            hint={place?.placeName}
             trailing={place && <Icon name="check-circle" color="success" />}
             autoCapitalize="characters"
             autoComplete="postal-code"
@@ -65,6 +64,11 @@ export function PracticeStep({ form, onDone }) {
             fills
           />
         </Row>
+        {place && (
+          <ListCard>
+            <ListRow icon="map-pin" tone="success" title={place.placeName} detail={t('register.placeDetail')} />
+          </ListCard>
+        )}
         <Row>
           <Icon name="lock" size={16} color="secondaryText" />
           <Text variant="detail">{t('register.addressPrivacy')}</Text>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   ActionBar,
@@ -17,6 +18,7 @@ import { redeemInviteSchema } from '../../functions/domain/schemas/registration.
 import { useRegisterAccount } from '../../hooks/registration.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
 import { useForm } from '../../hooks/useForm.js';
+import { SPACE } from '../../lib/design/dimensions.js';
 import { CredentialsStep } from './CredentialsStep.js';
 import { PracticeStep } from './PracticeStep.js';
 import { ProofStep } from './ProofStep.js';
@@ -93,7 +95,7 @@ export function RegisterForm({ code }) {
     <Screen header={header}>
       <DiscardGuard hasChanges={form.dirty} mutation={register} />
       <ScrollContent key={step.name}>
-        <Column gap="xs">
+        <Column gap="xs" style={styles.heading}>
           <Text variant="title" role="heading">
             {t(`register.steps.${step.name}.title`)}
           </Text>
@@ -101,7 +103,9 @@ export function RegisterForm({ code }) {
             {t(`register.steps.${step.name}.message`)}
           </Text>
         </Column>
-        <step.Fields form={form} onDone={openNextStep} />
+        <Column gap="lg">
+          <step.Fields form={form} onDone={openNextStep} />
+        </Column>
         {register.isPending && <InlineAlert tone="info" icon="upload-cloud" message={t('register.sending')} />}
       </ScrollContent>
       <ActionBar error={findStepIndex(register.error) === -1 ? register.error : null}>
@@ -114,3 +118,7 @@ export function RegisterForm({ code }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: SPACE.sm },
+});

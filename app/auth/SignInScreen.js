@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionBar,
   Button,
-  Column,
   EmailField,
   PasswordField,
   Row,
@@ -14,8 +12,9 @@ import {
 import { signInSchema } from '../../functions/domain/schemas/signIn.js';
 import { useSignIn } from '../../hooks/session.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useNextField } from '../../hooks/useNextField.js';
+import { AuthActions } from './AuthActions.js';
 import { AuthHeading } from './AuthHeading.js';
-import { useNextField } from './useNextField.js';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
@@ -44,12 +43,9 @@ export function SignInScreen({ navigation }) {
           />
         </Row>
       </ScrollContent>
-      <ActionBar error={signIn.error}>
-        <Column gap="sm" fills>
-          <SubmitButton label={t('auth.signIn')} mutation={signIn} onPress={form.submitForm} />
-          <Button variant="secondary" label={t('auth.hasInvite')} onPress={() => navigation.popToTop()} />
-        </Column>
-      </ActionBar>
+      <AuthActions error={signIn.error} alternativeLabel={t('auth.hasInvite')} onAlternativePress={navigation.popToTop}>
+        <SubmitButton label={t('auth.signIn')} mutation={signIn} onPress={form.submitForm} />
+      </AuthActions>
     </Screen>
   );
 }

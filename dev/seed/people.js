@@ -52,6 +52,7 @@ const PEOPLE = {
     ...defineRegistrant('Bram Willems', '3741', 'suspended', 2000),
     rejectReason: 'Je inschrijving als huisarts is verlopen. Na je herregistratie heffen we de schorsing op.',
   },
+  lucas: { ...defineRegistrant('Lucas Meijer', '3572', 'suspended', 3000), deletionStartedAt: new Date() },
 };
 
 /** Returns the seeded `users` records by id. Register and phone numbers are runs of zeros, so none is real. */

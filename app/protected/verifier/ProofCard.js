@@ -10,6 +10,8 @@ import { formatDataUri, formatFileSummary } from '../../../lib/format/files.js';
 import { joinDetails } from '../../../lib/format/text.js';
 import { useAppearance } from '../../../providers/AppearanceProvider.js';
 
+const A4_ASPECT_RATIO = 210 / 297;
+
 function ProofPreview({ proof, onPress }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
@@ -18,12 +20,12 @@ function ProofPreview({ proof, onPress }) {
   const colorStyle = { backgroundColor: colors.secondaryBackground, borderColor: colors.border };
   return (
     <Touchable aria-label={t('verifier.enlargeProof')} onPress={onPress} style={[styles.preview, colorStyle]}>
-      {source && <Image source={source} resizeMode="contain" resizeMethod="resize" style={StyleSheet.absoluteFill} />}
+      {source && <Image source={source} resizeMethod="resize" style={styles.page} />}
     </Touchable>
   );
 }
 
-/** The current version of a register proof. A photo shows in place; a PDF opens in the viewer only. */
+/** The current version of a register proof. The top of a photo shows in place; a PDF opens in the viewer only. */
 export function ProofCard({ proof }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -49,10 +51,11 @@ export function ProofCard({ proof }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
   preview: {
-    height: 150,
+    height: 168,
     marginTop: SPACE.md,
     borderWidth: 1,
     borderRadius: CORNER_RADIUS.control,
     overflow: 'hidden',
   },
+  page: { width: '80%', aspectRatio: A4_ASPECT_RATIO, alignSelf: 'center', marginTop: SPACE.sm },
 });

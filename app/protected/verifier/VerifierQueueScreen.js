@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  ActionBar,
   Badge,
   Button,
   EmptyView,
@@ -40,6 +41,15 @@ export function VerifierQueueScreen({ navigation }) {
   return (
     <Screen header={header} query={query}>
       <AccountList query={query} header={listHeader} empty={empty} />
+      {loadedCount > 0 && (
+        <ActionBar>
+          <Button
+            label={t('verifier.startReviewing')}
+            onPress={() => navigation.navigate('AccountReview', { userId: query.data[0].id })}
+            fills
+          />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

@@ -37,6 +37,7 @@ export const listAccounts = defineCallable({
   async handleRequest({ firestore }, { cursor, ...filters }) {
     const accountsQuery = buildAccountsQuery(firestore, filters).limit(ACCOUNT_PAGE_SIZE);
     const accounts = await listRecords(cursor ? await applyCursor(accountsQuery, cursor) : accountsQuery);
-    return { items: accounts.map(getAccountSummary), nextCursor: accounts[ACCOUNT_PAGE_SIZE - 1]?.id ?? null };
+    const items = accounts.filter((account) => !ACCESS.beingDeleted(account)).map(getAccountSummary);
+    return { items, nextCursor: accounts[ACCOUNT_PAGE_SIZE - 1]?.id ?? null };
   },
 });

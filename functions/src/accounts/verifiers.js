@@ -1,3 +1,4 @@
+import { ACCESS } from '../../domain/access.js';
 import { getRecord, listRecords } from '../infrastructure/records.js';
 import { createRefusal } from '../infrastructure/refusals.js';
 
@@ -28,7 +29,7 @@ export function getAccountSummary({ id, name, role, status, isVerifier, register
 /** An account whose deletion has started counts as missing, so that it cannot be reinstated. */
 export async function requireAccount(firestore, userId, transaction) {
   const account = await getRecord(firestore.doc(`users/${userId}`), transaction);
-  if (!account || account.deletionStartedAt) {
+  if (!account || ACCESS.beingDeleted(account)) {
     throw createRefusal('not-found', 'ACCOUNT_NOT_FOUND', `userId=${userId} has no account`);
   }
   return account;

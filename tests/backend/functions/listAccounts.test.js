@@ -50,6 +50,12 @@ for (const [description, input, expectedUsers] of [
   });
 }
 
+test('an account whose deletion has started is not listed', async () => {
+  const { email } = await createUser({ status: 'suspended', deletionStartedAt: new Date() });
+
+  assert.deepEqual((await listAccounts({ searchText: email })).items, []);
+});
+
 test('a search reads only the accounts that match', async (testContext) => {
   const { mock } = testContext.mock.method(Query.prototype, 'get');
 
