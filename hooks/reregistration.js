@@ -44,13 +44,6 @@ export function useSubmittedForms(orgId) {
   });
 }
 
-/** Counts the submitted forms that this coordinator can decide on, which excludes their own. */
-export function useReviewableFormCount(orgId) {
-  const userId = useUserId();
-  const { data: forms = [] } = useSubmittedForms(orgId);
-  return forms.filter((form) => form.userId !== userId).length;
-}
-
 export function useReviewedForms(orgId) {
   return usePagedQuery({
     queryKey: queryKeys.reregReviews('reviewed', orgId),

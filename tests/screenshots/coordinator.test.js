@@ -8,7 +8,10 @@ function defineConsoleScene(name, subpath, scene) {
   defineScene(name, { userId: 'pieter', path: `organisations/rijnstreek/${subpath}`, ...scene });
 }
 
-defineConsoleScene('Console', 'console', { expectedText: '2 wachten op je oordeel' });
+defineConsoleScene('Console', 'console', {
+  prepare: (page) => page.getByLabel(/^Leden: \d/).waitFor(),
+  expectedText: '2 wachten op je oordeel',
+});
 defineConsoleScene('Console-unavailable', 'console', { userId: 'sanne', expectedText: 'Alleen voor coördinatoren' });
 defineConsoleScene('Applications', 'applications', { expectedText: 'Youssef El Amrani' });
 defineScene('Applications-empty', {

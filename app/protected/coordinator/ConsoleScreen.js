@@ -10,9 +10,8 @@ import {
   SectionTitle,
   StatPanel,
 } from '../../../components/ui/index.js';
-import { useApplications, useMembers } from '../../../hooks/members.js';
-import { useOrganisation } from '../../../hooks/organisations.js';
-import { useReviewableFormCount } from '../../../hooks/reregistration.js';
+import { useReviewCounts, useVacancyCount, VACANCY_DAY_COUNT } from '../../../hooks/consoleCounts.js';
+import { useMembers } from '../../../hooks/members.js';
 import { CoordinatorScreen } from './CoordinatorScreen.js';
 
 const UNKNOWN_VALUE = '–';
@@ -36,21 +35,31 @@ function ConsoleRow({ orgId, routeName, count = 0, ...rowProps }) {
   );
 }
 
+/** `count` is undefined while the queue has not loaded. */
+function QueueRow({ count, ...rowProps }) {
+  const { t } = useTranslation();
+  if (count === undefined) {
+    return <ConsoleRow detail={UNKNOWN_VALUE} {...rowProps} />;
+  }
+  if (count === 0) {
+    return <ConsoleRow tone="success" detail={t('console.nothingAwaiting')} {...rowProps} />;
+  }
+  return <ConsoleRow count={count} tone="warning" detail={t('console.awaitingReview', { count })} {...rowProps} />;
+}
+
 function ConsoleMenu({ orgId }) {
   const { t } = useTranslation();
-  const { data: organisation } = useOrganisation(orgId);
   const { data: members } = useMembers(orgId);
-  const applicationCount = useApplications(orgId).data?.length ?? 0;
-  const formCount = useReviewableFormCount(orgId);
-  const getQueueProps = (count) => ({
-    count,
-    tone: count > 0 ? 'warning' : 'success',
-    detail: count > 0 ? t('console.awaitingReview', { count }) : t('console.nothingAwaiting'),
-  });
+  const { applicationCount, formCount, totalCount } = useReviewCounts(orgId);
+  const vacancyCount = useVacancyCount(orgId);
+  const rosterDetail =
+    vacancyCount > 0
+      ? t('console.vacancies', { count: vacancyCount, dayCount: VACANCY_DAY_COUNT })
+      : t('console.rosterHint');
   const stats = [
     { label: t('members.title'), value: members?.length ?? UNKNOWN_VALUE },
-    { label: t('organisationFields.posts'), value: organisation?.posts.length ?? UNKNOWN_VALUE },
-    { label: t('console.tasks'), value: applicationCount + formCount },
+    { label: t('console.vacant'), value: vacancyCount ?? UNKNOWN_VALUE },
+    { label: t('console.tasks'), value: totalCount ?? UNKNOWN_VALUE },
   ];
 
   return (
@@ -58,18 +67,12 @@ function ConsoleMenu({ orgId }) {
       <StatPanel stats={stats} />
       <SectionTitle title={t('console.reviewTitle')} />
       <ListCard>
-        <ConsoleRow orgId={orgId} routeName="Applications" icon="user-plus" {...getQueueProps(applicationCount)} />
-        <ConsoleRow orgId={orgId} routeName="FormQueue" icon="award" {...getQueueProps(formCount)} />
+        <QueueRow orgId={orgId} routeName="Applications" icon="user-plus" count={applicationCount} />
+        <QueueRow orgId={orgId} routeName="FormQueue" icon="award" count={formCount} />
       </ListCard>
       <SectionTitle title={t('console.planningTitle')} />
       <ListCard>
-        <ConsoleRow
-          orgId={orgId}
-          routeName="RosterEditor"
-          icon="calendar"
-          tone="brand"
-          detail={t('console.rosterHint')}
-        />
+        <ConsoleRow orgId={orgId} routeName="RosterEditor" icon="calendar" tone="brand" detail={rosterDetail} />
         <ConsoleRow
           orgId={orgId}
           routeName="Invoicing"

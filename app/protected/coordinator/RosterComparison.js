@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, InlineAlert, Row, StatPanel } from '../../../components/ui/index.js';
 import { SHIFT_TYPE_STYLES } from '../../../lib/design/shiftStyles.js';
-import { formatDuration, formatNumber } from '../../../lib/format/numbers.js';
-import { joinDetails } from '../../../lib/format/text.js';
+import { formatDuration, formatHourCount, formatNumber } from '../../../lib/format/numbers.js';
 
 function DifferenceAlert({ differenceHours }) {
   const { t } = useTranslation();
@@ -37,7 +36,7 @@ export function RosterComparison({ hoursWorked, rosteredWork: { hours, entryCoun
             <Badge
               key={type}
               {...SHIFT_TYPE_STYLES[type]}
-              label={joinDetails(t(`shiftTypes.${type}`), formatDuration(minutes))}
+              label={t('formReview.typeHours', { type: t(`shiftTypes.${type}`), hours: formatHourCount(minutes) })}
             />
           ))}
         </Row>

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Icon, Row, Text, Touchable } from '../../../components/ui/index.js';
-import { useApplications } from '../../../hooks/members.js';
-import { useReviewableFormCount } from '../../../hooks/reregistration.js';
+import { useReviewCounts } from '../../../hooks/consoleCounts.js';
 import { FIXED_CELL_FONT_SCALE } from '../../../lib/design/dimensions.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { OrganisationMenuSheet } from './OrganisationMenuSheet.js';
@@ -12,8 +11,7 @@ import { OrganisationMenuSheet } from './OrganisationMenuSheet.js';
 function ConsoleButton({ orgId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: applications = [] } = useApplications(orgId);
-  const count = applications.length + useReviewableFormCount(orgId);
+  const { totalCount: count = 0 } = useReviewCounts(orgId);
   const label = t('hub.console');
 
   return (

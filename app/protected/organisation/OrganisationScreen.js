@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, InlineAlert, QueryView, Screen, ScreenHeader, SkeletonRows } from '../../../components/ui/index.js';
 import { ACCESS } from '../../../functions/domain/access.js';
+import { isActiveMembership } from '../../../functions/domain/organisations.js';
 import { useAccount } from '../../../hooks/account.js';
+import { useOwnMembership } from '../../../hooks/ownMemberships.js';
 import { OrganisationDirectory } from './OrganisationDirectory.js';
 import { OrganisationHub } from './OrganisationHub.js';
 import { useSelectedMembership } from './useSelectedMembership.js';
@@ -14,8 +16,11 @@ export function OrganisationScreen({ navigation, route }) {
   const { orgId, section } = route.params ?? {};
   const query = useSelectedMembership(orgId);
   const membership = query.data;
+  const { data: requestedMembership } = useOwnMembership(orgId);
 
-  const isRequestRefused = Boolean(orgId) && membership !== undefined && membership?.orgId !== orgId;
+  // Not for status `applied`, which the cache still holds when the acceptance notification opens this tab.
+  const isRequestRefused =
+    Boolean(orgId) && requestedMembership !== undefined && !isActiveMembership(requestedMembership);
   const notice = isRequestRefused && (
     <InlineAlert
       icon="eye-off"
