@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatPhoneNumber } from '../functions/domain/phoneNumbers.js';
 import { useMatchContact } from '../hooks/matching.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { formatError } from '../lib/format/errors.js';
@@ -22,7 +23,7 @@ export function MatchContactRow({ shift }) {
         onPress={() => openPhoneApp(contact.phone).catch(showErrorToast)}
       />
     );
-    return <ListRow {...rowProps} tone="success" title={contact.phone} action={callButton} />;
+    return <ListRow {...rowProps} tone="success" title={formatPhoneNumber(contact.phone)} action={callButton} />;
   }
   if (contact) {
     return <ListRow {...rowProps} title={t('contact.noPhone')} />;

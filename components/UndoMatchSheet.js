@@ -56,7 +56,12 @@ export function UndoMatchSheet({ shift, onClose }) {
           </ListCard>
         </>
       )}
-      <TextField {...form.bindField('reason')} label={t(`undoMatch.${side}.reason`)} multiline />
+      <TextField
+        {...form.bindField('reason')}
+        label={t(`undoMatch.${side}.reason`)}
+        placeholder={t('undoMatch.reasonPlaceholder', { name })}
+        multiline
+      />
     </ConfirmSheet>
   );
 }

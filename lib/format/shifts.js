@@ -5,12 +5,12 @@ import { formatList, joinDetails } from './text.js';
 
 const MAX_LISTED_DATE_COUNT = 4;
 
-/** `ma 8 feb · 08:00–17:00` for one shift, and `8 t/m 19 februari` for several in date order. */
+/** `ma 8 feb · 08:00–17:00` for one shift, and `8 t/m 19 februari` for several. */
 export function formatShiftSpan(shifts) {
-  const [firstShift] = shifts;
+  const dates = shifts.map((shift) => shift.date).sort();
   return shifts.length === 1
-    ? joinDetails(formatDate(firstShift.date), formatTimeRange(firstShift))
-    : formatDateRange(firstShift.date, shifts.at(-1).date);
+    ? joinDetails(formatDate(dates[0]), formatTimeRange(shifts[0]))
+    : formatDateRange(dates[0], dates.at(-1));
 }
 
 /** `maandag 8 februari`, `ma 8 feb en di 9 feb`, or the first three dates and the number of others. */

@@ -21,7 +21,7 @@ test('acceptance check 4: bulk edit changes the three open shifts and names the 
 
   await pressButton('Selecteren');
   await pressButton('Alles');
-  await pressButton('3 diensten wijzigen');
+  await pressButton('3 wijzigen');
   await pickValue('Begin', '09:00');
   await pressButton('Opslaan');
 
@@ -38,7 +38,7 @@ test('a long press on a series selects its shifts, and only those are cancelled'
   await renderApp({ user: poster });
 
   fireEvent(await screen.findByText(/Reeks van 2/), 'longPress');
-  await pressButton('Diensten annuleren');
+  await pressButton('2 annuleren');
   await pressButton('2 diensten annuleren');
 
   await screen.findByText('2 diensten geannuleerd');

@@ -25,8 +25,8 @@ defineScene('MyShifts-selection', {
 defineScene('MyShifts-responded', { userId: 'sanne', path: 'my-shifts', expectedText: 'Toegewezen aan jou' });
 defineScene('MyShifts-empty', { userId: 'noor', path: 'my-shifts?segment=posted', expectedText: 'Nog geen diensten' });
 for (const [sheetName, buttonName, expectedText] of [
-  ['EditShiftsSheet', /diensten wijzigen$/, 'Alleen wat je aanpast'],
-  ['CancelShiftsSheet', 'Diensten annuleren', 'rekenen op dit werk'],
+  ['EditShiftsSheet', /^\d+ wijzigen$/, 'Alleen wat je aanpast'],
+  ['CancelShiftsSheet', /^\d+ annuleren$/, 'rekenen op dit werk'],
 ]) {
   defineScene(sheetName, {
     ...POSTED_SCENE,
@@ -37,3 +37,26 @@ for (const [sheetName, buttonName, expectedText] of [
     expectedText,
   });
 }
+defineScene('MyShifts-seriesSelection', {
+  ...POSTED_SCENE,
+  prepare: async (page) => {
+    await clickButton(page, /Reeks van 10/);
+    await clickButton(page, 'Reeks selecteren');
+  },
+  expectedText: '10 geselecteerd',
+});
+// Both shifts are skipped, so nothing is saved: one follows the roster, and the other would end before it starts.
+defineScene('SkippedShiftsSheet', {
+  ...POSTED_SCENE,
+  prepare: async (page) => {
+    await clickButton(page, 'Selecteren');
+    await clickControl(page, 'checkbox', /Spoedpost Rijnstreek/);
+    await clickControl(page, 'checkbox', /^Zaterdag.*Zeist/);
+    await clickButton(page, '2 wijzigen');
+    await clickButton(page, /^Begin,/);
+    await page.locator('input[type=time]').fill('19:00');
+    await clickButton(page, 'Klaar');
+    await clickButton(page, 'Opslaan');
+  },
+  expectedText: '2 diensten overgeslagen',
+});

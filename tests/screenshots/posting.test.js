@@ -23,3 +23,4 @@ for (const [sheetName, buttonName, expectedText] of [
 ]) {
   defineScene(sheetName, { ...NEW_SHIFT_SCENE, prepare: (page) => clickButton(page, buttonName), expectedText });
 }
+defineScene('NewShift-copy', { userId: 'marieke', path: 'new-shift?copyOf=saturday-0', expectedText: 'Kopie van' });

@@ -12,14 +12,18 @@ import { RespondedList } from './RespondedList.js';
 import { ShiftSelection } from './ShiftSelection.js';
 import { useSeriesExpansion } from './useSeriesExpansion.js';
 
-/** Takes the params `segment`, and `seriesId` for a series to show expanded. */
+function resolveSegment(role, requestedSegment) {
+  const defaultSegment = role === 'locum' ? 'responded' : 'posted';
+  return role !== 'staff' && SEGMENTS.includes(requestedSegment) ? requestedSegment : defaultSegment;
+}
+
+/** Takes the params `segment`, and `seriesId` for the series or single shift that was just posted. */
 export function MyShiftsScreen({ navigation, route }) {
-  const defaultSegment = useAccount().role === 'locum' ? 'responded' : 'posted';
-  const segment = SEGMENTS.includes(route.params?.segment) ? route.params.segment : defaultSegment;
+  const segment = resolveSegment(useAccount().role, route.params?.segment);
   const postedQuery = usePostedShifts();
   const respondedQuery = useOwnResponses();
   const query = segment === 'posted' ? postedQuery : respondedQuery;
-  const getExpansion = useSeriesExpansion(route.params?.seriesId);
+  const expansion = useSeriesExpansion(route.params?.seriesId);
   // Keeps the template of New shift current, so that its form opens at once.
   useLastPostedShift();
 
@@ -40,9 +44,9 @@ export function MyShiftsScreen({ navigation, route }) {
       <QueryView query={query}>
         {(records) =>
           segment === 'posted' ? (
-            <PostedList shifts={records} getExpansion={getExpansion} onSelect={startSelection} />
+            <PostedList shifts={records} expansion={expansion} onSelect={startSelection} />
           ) : (
-            <RespondedList responses={records} getExpansion={getExpansion} />
+            <RespondedList responses={records} expansion={expansion} />
           )
         }
       </QueryView>

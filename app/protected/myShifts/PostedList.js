@@ -25,7 +25,7 @@ function PostedStats({ openShifts, filledShifts }) {
 }
 
 /** `onSelect(shifts)` starts multi-select with those shifts ticked. */
-export function PostedList({ shifts, getExpansion, onSelect }) {
+export function PostedList({ shifts, expansion, onSelect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -69,7 +69,7 @@ export function PostedList({ shifts, getExpansion, onSelect }) {
     const filledCount = filledShifts.filter((shift) => shift.seriesId === item.shifts[0].seriesId).length;
     return (
       <PostedSeriesCard
-        {...getExpansion(item)}
+        {...expansion.getExpansion(item)}
         shifts={item.shifts}
         status={item.section}
         filledCount={item.section === 'open' ? filledCount : 0}
@@ -88,6 +88,7 @@ export function PostedList({ shifts, getExpansion, onSelect }) {
     <HistoryList
       items={items}
       renderItem={renderItem}
+      isLatestItem={expansion.isLatestItem}
       historyQuery={historyQuery}
       header={items.length > 0 && <PostedStats openShifts={openShifts} filledShifts={filledShifts} />}
       empty={empty}

@@ -18,7 +18,7 @@ function getRespondedShift({ shift, shiftId, posterId, seriesId, status }, match
   return { ...matchedShift, ...shift, id: shiftId, posterId, seriesId, responseStatus: status };
 }
 
-export function RespondedList({ responses, getExpansion }) {
+export function RespondedList({ responses, expansion }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -45,7 +45,7 @@ export function RespondedList({ responses, getExpansion }) {
       );
     }
     return item.itemType === 'series' ? (
-      <RespondedSeriesCard {...getExpansion(item)} shifts={item.shifts} section={item.section} />
+      <RespondedSeriesCard {...expansion.getExpansion(item)} shifts={item.shifts} section={item.section} />
     ) : (
       <RespondedShiftCard shift={item.shift} section={item.section} />
     );
@@ -60,6 +60,7 @@ export function RespondedList({ responses, getExpansion }) {
     <HistoryList
       items={buildSectionItems(shifts, { sections: SECTIONS, getSection })}
       renderItem={renderItem}
+      isLatestItem={expansion.isLatestItem}
       historyQuery={historyQuery}
       empty={empty}
     />

@@ -29,14 +29,18 @@ export function SelectionActionBar({ shifts, onDone }) {
       <Row wraps>
         <Button
           variant="danger"
-          label={t('myShifts.selection.cancel', { count: shifts.length })}
+          label={
+            shifts.length > 0
+              ? t('myShifts.selection.cancelCount', { shiftCount: shifts.length })
+              : t('myShifts.selection.cancel')
+          }
           isDisabled={shifts.length === 0}
           onPress={() => openSheet(CancelShiftsSheet, { shifts, onDone })}
           requiresNetwork
           fills
         />
         <Button
-          label={openCount > 0 ? t('editShifts.title', { count: openCount }) : t('common.edit')}
+          label={openCount > 0 ? t('myShifts.selection.editCount', { shiftCount: openCount }) : t('common.edit')}
           isDisabled={openCount === 0}
           onPress={() => openSheet(EditShiftsSheet, { shifts, onDone })}
           requiresNetwork

@@ -1,14 +1,32 @@
 import { useState } from 'react';
 
-/**
- * Returns `getExpansion(item)`, the `{ isExpanded, onToggle }` of a series item. The state lives above the list,
- * which recycles its rows. The series with `initialSeriesId` starts expanded.
- */
-export function useSeriesExpansion(initialSeriesId) {
-  const [choicesByItemId, setChoicesByItemId] = useState({});
+function isItemOfSeries(item, seriesId) {
+  const shift = item.shift ?? item.shifts?.[0];
+  return Boolean(shift) && (shift.seriesId ?? shift.id) === seriesId;
+}
 
-  return function getExpansion(item) {
-    const isExpanded = choicesByItemId[item.id] ?? item.shifts[0].seriesId === initialSeriesId;
-    return { isExpanded, onToggle: () => setChoicesByItemId({ ...choicesByItemId, [item.id]: !isExpanded }) };
-  };
+/**
+ * Holds which series items are expanded, above the list that recycles its rows. The series with
+ * `postedSeriesId` starts expanded. `getExpansion(item)` returns `{ isExpanded, onToggle }`, and
+ * `isLatestItem(item)` is true for the one that was posted or expanded last.
+ */
+export function useSeriesExpansion(postedSeriesId) {
+  const [choicesByItemId, setChoicesByItemId] = useState({});
+  const [lastToggle, setLastToggle] = useState(null);
+
+  function getExpansion(item) {
+    const isExpanded = choicesByItemId[item.id] ?? isItemOfSeries(item, postedSeriesId);
+    const onToggle = () => {
+      setChoicesByItemId({ ...choicesByItemId, [item.id]: !isExpanded });
+      setLastToggle({ expandedItemId: isExpanded ? null : item.id, postedSeriesId });
+    };
+    return { isExpanded, onToggle };
+  }
+
+  function isLatestItem(item) {
+    const isToggledSincePosting = lastToggle !== null && lastToggle.postedSeriesId === postedSeriesId;
+    return isToggledSincePosting ? item.id === lastToggle.expandedItemId : isItemOfSeries(item, postedSeriesId);
+  }
+
+  return { getExpansion, isLatestItem };
 }

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { EditShiftsSheet } from '../../../components/EditShiftsSheet.js';
 import { MatchContactRow } from '../../../components/MatchContactRow.js';
 import { Button, ListCard, ListRow } from '../../../components/ui/index.js';
 import { useShiftActions } from '../../../components/useShiftActions.js';
 import { useUserId } from '../../../providers/SessionProvider.js';
+import { useSheets } from '../../../providers/SheetProvider.js';
+import { ResponseButton } from './ResponseButton.js';
 import { ShiftLayout } from './ShiftLayout.js';
 import { ClosedShiftNote, ResponseNote } from './ShiftNotes.js';
 import { ChatButton, ColleagueRow, SeriesRow } from './ShiftRows.js';
-import { ResponseButton } from './ResponseButton.js';
 
 function CandidatesButton({ shift }) {
   const { t } = useTranslation();
@@ -42,6 +44,7 @@ function MatchSummary({ shift, status }) {
 export function ManagedShiftDetail({ shift, status, otherShifts, response }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { openSheet } = useSheets();
   const isPoster = shift.posterId === useUserId();
   const actions = useShiftActions(shift);
   const isOpen = status === 'open';
@@ -49,11 +52,19 @@ export function ManagedShiftDetail({ shift, status, otherShifts, response }) {
 
   const openButtons = (
     <>
+      {isPoster && (
+        <Button
+          variant="secondary"
+          label={t('common.edit')}
+          onPress={() => openSheet(EditShiftsSheet, { shifts: [shift] })}
+          requiresNetwork
+        />
+      )}
       <ResponseButton shift={shift} response={response} isSecondary />
       <CandidatesButton shift={shift} />
     </>
   );
-  const chatButton = shift.matchedUserId && <ChatButton userId={shift.matchedUserId} shift={shift} />;
+  const chatButton = shift.matchedUserId && <ChatButton userId={shift.matchedUserId} shift={shift} isPrimary />;
 
   return (
     <ShiftLayout

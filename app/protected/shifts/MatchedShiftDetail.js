@@ -36,7 +36,7 @@ export function MatchedShiftDetail({ shift, status, otherShifts }) {
   );
   const buttons = (
     <>
-      <ChatButton userId={shift.posterId} shift={shift} />
+      <ChatButton userId={shift.posterId} shift={shift} isPrimary={!isUpcoming} />
       {isUpcoming && (
         <Button
           label={t('addToCalendar.add')}
@@ -56,7 +56,8 @@ export function MatchedShiftDetail({ shift, status, otherShifts }) {
           <ListRow
             icon="calendar"
             tone="info"
-            title={t('addToCalendar.addSeries', { dayCount: ownSeriesShifts.length })}
+            title={t('addToCalendar.addSeries')}
+            detail={t('common.shiftCount', { count: ownSeriesShifts.length })}
             disabled={calendar.isPending}
             onPress={() => calendar.addShifts(ownSeriesShifts)}
           />

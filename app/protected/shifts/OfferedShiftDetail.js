@@ -44,10 +44,11 @@ function ViewerNote({ shift, status, response }) {
 
 /** A shift as someone sees it who neither manages nor works it. */
 export function OfferedShiftDetail({ shift, status, otherShifts, response }) {
+  const canRespond = ACCESS.verifiedGp(useAccount()) && status === 'open';
   const buttons = (
     <>
-      <ChatButton userId={shift.posterId} shift={shift} />
-      {status === 'open' && <ResponseButton shift={shift} response={response} />}
+      <ChatButton userId={shift.posterId} shift={shift} isPrimary={!canRespond} />
+      {canRespond && <ResponseButton shift={shift} response={response} />}
     </>
   );
   return (

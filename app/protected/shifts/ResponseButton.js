@@ -45,8 +45,9 @@ export function ResponseButton({ shift, response, isSecondary = false }) {
   if (!canSendResponse(response, shift)) {
     return (
       <Button
-        variant="secondary"
-        label={t('withdrawResponses.open')}
+        variant="danger"
+        label={t('withdrawResponses.confirm')}
+        accessibilityLabel={t('withdrawResponses.open')}
         onPress={() => openSheet(WithdrawSheet, { shifts: [shift] })}
         requiresNetwork
         fills

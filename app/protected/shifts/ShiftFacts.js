@@ -12,7 +12,8 @@ import { openMapsApp } from '../../../lib/services/externalApps.js';
 
 export function ShiftFacts({ shift }) {
   const { t } = useTranslation();
-  const distance = formatDistance(getDistanceKm(getHomePlace(useAccount()), shift));
+  const account = useAccount();
+  const distance = formatDistance(getDistanceKm(getHomePlace(account), shift));
   const routeButton = Boolean(shift.address) && (
     <Button variant="link" label={t('shiftDetail.route')} onPress={() => openMapsApp(shift).catch(showErrorToast)} />
   );
@@ -22,7 +23,7 @@ export function ShiftFacts({ shift }) {
       <ListRow
         icon="map-pin"
         overline={t('places.label')}
-        title={joinDetails(shift.placeName, t('shiftDetail.fromHome', { distance }))}
+        title={joinDetails(shift.placeName, shift.posterId !== account.id && t('shiftDetail.fromHome', { distance }))}
         detail={shift.address}
         action={routeButton}
       />

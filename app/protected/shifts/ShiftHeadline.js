@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ShiftStatusBadge, ShiftTypeBadge } from '../../../components/ShiftBadges.js';
 import { TimeRangeText } from '../../../components/TimeRangeText.js';
-import { Card, Column, Row, Text } from '../../../components/ui/index.js';
+import { Badge, Card, Column, Row, Text } from '../../../components/ui/index.js';
+import { findPublicHoliday } from '../../../functions/domain/holidays.js';
 import { getDurationMinutes } from '../../../functions/domain/periods.js';
 import { formatDateTitle } from '../../../lib/format/dates.js';
 import { formatDuration } from '../../../lib/format/numbers.js';
 
 export function ShiftHeadline({ shift, status }) {
   const { t } = useTranslation();
+  const holiday = findPublicHoliday(shift.date);
   return (
     <Card isLarge gap="sm">
       <Row justify="space-between" wraps>
@@ -27,6 +29,11 @@ export function ShiftHeadline({ shift, status }) {
           <Text variant="section" color="secondaryText">{`· ${formatDuration(getDurationMinutes(shift))}`}</Text>
         </Row>
       </Column>
+      {holiday && (
+        <Row>
+          <Badge icon="flag" tone="danger" label={t(`holidays.${holiday}`)} />
+        </Row>
+      )}
     </Card>
   );
 }

@@ -23,16 +23,17 @@ export function ColleagueRow({ userId, name, overline }) {
   );
 }
 
-export function ChatButton({ userId, shift }) {
+/** `isPrimary` is for an action bar without another button. */
+export function ChatButton({ userId, shift, isPrimary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
-      variant="secondary"
+      variant={isPrimary ? 'primary' : 'secondary'}
       icon="message-circle"
       label={t('shiftDetail.openChat')}
       onPress={() => navigation.navigate('Thread', { userId, shiftId: shift.id })}
-      fills
+      fills={isPrimary}
     />
   );
 }
