@@ -35,10 +35,24 @@ export default {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { nl: createLocale(PERMISSION_TEXTS.nl), en: createLocale(PERMISSION_TEXTS.en) },
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'nl',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Libraries add these by default. WRITE_EXTERNAL_STORAGE stays: the camera needs it before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useAccount } from '../../hooks/account.js';
+import { useOwnMemberships } from '../../hooks/ownMemberships.js';
 import { TabBar } from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
@@ -11,6 +12,9 @@ function getInitialTabName(account) {
 
 export function HomeTabs({ routes }) {
   const account = useAccount();
+  // Listens on every tab, so that a lost membership evicts its cached queries at once.
+  useOwnMemberships();
+
   return (
     <Tabs.Navigator
       initialRouteName={getInitialTabName(account)}

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACE } from '../../lib/design/dimensions.js';
+import { FIXED_CELL_FONT_SCALE, SPACE } from '../../lib/design/dimensions.js';
 import { CheckMark } from './CheckMark.js';
 import { Column, Row } from './Flex.js';
 import { Icon } from './Icon.js';
@@ -31,6 +31,8 @@ export function ListRow({
   const guard = useOnlineGuard(onPress, requiresNetwork);
   const isCheckable = isChecked !== undefined;
   const hasChevron = Boolean(onPress) && !isCheckable && !trailing && !action;
+  // Beside large text, `trailing` would leave the title no room, so it moves below it.
+  const isLargeText = useWindowDimensions().fontScale > FIXED_CELL_FONT_SCALE;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -42,8 +44,9 @@ export function ListRow({
             {detail}
           </Text>
         )}
+        {isLargeText && <Row>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isLargeText && trailing}
       {isCheckable && <CheckMark isChecked={isChecked} />}
       {hasChevron && <Icon name="chevron-right" color="secondaryText" />}
     </>
