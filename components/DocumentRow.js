@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { countDaysBetween } from '../functions/domain/dates.js';
 import { getExpiryStatus } from '../functions/domain/documents.js';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout.js';
 import { useToday } from '../hooks/useNow.js';
-import { joinDetails } from '../lib/format/text.js';
+import { capitaliseText, joinDetails } from '../lib/format/text.js';
 import { Badge, ListRow } from './ui/index.js';
 
 export const DOCUMENT_ICONS = {
@@ -16,10 +17,15 @@ export const DOCUMENT_ICONS = {
 
 const RENEWAL_TONES = { expiring: 'warning', expired: 'danger' };
 
-function ExpiryBadge({ status, dayCount }) {
-  const { t } = useTranslation();
-  const label = t(`documents.badges.${dayCount === 0 ? 'lastDay' : status}`, { count: dayCount });
-  return <Badge tone={RENEWAL_TONES[status] ?? 'success'} label={label} />;
+function formatExpiry(t, { expiresOn, status, today }) {
+  if (!expiresOn) {
+    return { validity: t('documents.permanent'), statusLabel: null };
+  }
+  const count = countDaysBetween(today, expiresOn);
+  return {
+    validity: t(status === 'expiring' ? 'documents.validUntilSoon' : 'documents.validUntil', { date: expiresOn }),
+    statusLabel: t(`documents.badges.${count === 0 ? 'lastDay' : status}`, { count }),
+  };
 }
 
 /**
@@ -29,17 +35,21 @@ function ExpiryBadge({ status, dayCount }) {
 export function DocumentRow({ document, caption, ...rowProps }) {
   const { t } = useTranslation();
   const today = useToday();
+  const isCompact = useIsCompactLayout();
   const { kind, title, expiresOn } = document;
   const status = getExpiryStatus(document, today);
-  const validity = expiresOn ? t('documents.validUntil', { date: expiresOn }) : t('documents.permanent');
+  const renewalTone = RENEWAL_TONES[status];
+  const { validity, statusLabel } = formatExpiry(t, { expiresOn, status, today });
+  // A compact row has no room for the badge, so a warning takes the place of the caption.
+  const prefix = isCompact && renewalTone ? statusLabel : (caption ?? t(`documents.kinds.${kind}`));
 
   return (
     <ListRow
       icon={DOCUMENT_ICONS[kind]}
-      tone={RENEWAL_TONES[status] ?? 'info'}
+      tone={renewalTone ?? 'info'}
       title={title}
-      detail={joinDetails(caption ?? t(`documents.kinds.${kind}`), validity)}
-      trailing={expiresOn && <ExpiryBadge status={status} dayCount={countDaysBetween(today, expiresOn)} />}
+      detail={capitaliseText(joinDetails(prefix !== title && prefix, validity))}
+      trailing={!isCompact && statusLabel && <Badge tone={renewalTone ?? 'success'} label={statusLabel} />}
       {...rowProps}
     />
   );

@@ -6,7 +6,7 @@ import { findPlaceByPostcode } from '../../functions/domain/places.js';
 import { buildSavedFilter } from '../../functions/domain/savedFilters.js';
 import { signInUser } from '../../lib/api/session.js';
 import { backend } from '../support/app/backend.js';
-import { pressButton, typeText } from '../support/app/interactions.js';
+import { pressButton, pressControl, typeText } from '../support/app/interactions.js';
 import { renderApp } from '../support/app/renderApp.js';
 
 function storeFilter(account, index, place) {
@@ -71,7 +71,16 @@ test("a pending user's Profile has no row for a screen that they may not open", 
 
   await screen.findByText('BIG-bewijs, verzekering en VOG');
 
-  expect(screen.queryAllByText(/Agenda|Bewaarde filters|Collega uitnodigen|Mijn facturen|Beheer/)).toHaveLength(0);
+  expect(screen.queryAllByText(/Mijn agenda|Bewaarde filters|Uitnodigingen|Mijn facturen|Beheer/)).toHaveLength(0);
+});
+
+test('choosing English translates the screen', async () => {
+  await renderApp({ user: await backend.createUser(), path: 'profile' });
+
+  await pressButton(/^Taal/);
+  await pressControl('radio', 'English');
+
+  expect(await screen.findByText('Personal details')).toBeOnTheScreen();
 });
 
 test('a changed password signs in', async () => {

@@ -11,6 +11,7 @@ defineScene('Profile-settings', {
 defineScene('Profile-verifier', { userId: 'vera', path: 'profile', expectedText: 'Beheer' });
 defineScene('Profile-pending', { userId: 'tim', path: 'profile', expectedText: 'Over jou' });
 defineScene('Privacy', { userId: 'sanne', path: 'privacy', expectedText: 'Wie ziet wat' });
+defineScene('AccountDeletion', { userId: 'lucas', path: 'deletion', expectedText: 'Nu afronden' });
 defineScene('About', { userId: 'sanne', path: 'about', expectedText: 'Met dank aan' });
 
 for (const [name, path, rowName, expectedText] of [

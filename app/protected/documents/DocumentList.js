@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,14 +12,16 @@ import { ExpiryAlert } from './ExpiryAlert.js';
 
 /**
  * One card of rows, from which the document with `expandedId` splits off into its own. With `expandedId`
- * undefined that is the first document, and with null it is none.
+ * undefined that is the document that was first on opening, and with null it is none.
  */
 export function DocumentList({ documents, expandedId, onExpand }) {
   const { t } = useTranslation();
   const today = useToday();
   const sortedDocuments = sortDocuments(documents, today);
   const flaggedDocuments = sortedDocuments.filter((document) => needsRenewal(document, today));
-  const expandedIndex = expandedId === undefined ? 0 : sortedDocuments.findIndex(({ id }) => id === expandedId);
+  const [initialId] = useState(sortedDocuments[0].id);
+  const activeId = expandedId === undefined ? initialId : expandedId;
+  const expandedIndex = sortedDocuments.findIndex(({ id }) => id === activeId);
 
   function renderDocument(document, index) {
     const isExpanded = index === expandedIndex;

@@ -1,15 +1,15 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PasswordField } from '../../../components/ui/index.js';
 import { changePasswordSchema } from '../../../functions/domain/schemas/profile.js';
 import { MIN_PASSWORD_LENGTH } from '../../../functions/domain/schemas/registration.js';
 import { useChangePassword } from '../../../hooks/privacy.js';
+import { useNextField } from '../../../hooks/useNextField.js';
 import { SettingSheet } from './SettingSheet.js';
 
 export function ChangePasswordSheet({ onClose }) {
   const { t } = useTranslation();
-  const newPasswordRef = useRef(null);
+  const [newPasswordRef, currentPasswordProps] = useNextField();
   const change = useChangePassword();
   return (
     <SettingSheet
@@ -26,9 +26,7 @@ export function ChangePasswordSheet({ onClose }) {
             {...form.bindField('currentPassword')}
             label={t('privacy.password.current')}
             autoComplete="current-password"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => newPasswordRef.current.focus()}
+            {...currentPasswordProps}
           />
           <PasswordField
             {...form.bindField('password')}

@@ -1,15 +1,15 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineQueryState } from '../../../components/InlineQueryState.js';
 import { Sheet, TextField } from '../../../components/ui/index.js';
 import { introductionSchema } from '../../../functions/domain/schemas/profile.js';
 import { useProfile, useUpdateProfile } from '../../../hooks/account.js';
+import { useNextField } from '../../../hooks/useNextField.js';
 import { SettingSheet } from './SettingSheet.js';
 
 export function IntroductionSheet({ account, onClose }) {
   const { t } = useTranslation();
-  const bioRef = useRef(null);
+  const [bioRef, practiceNameProps] = useNextField();
   const profileQuery = useProfile(account.id);
   const update = useUpdateProfile();
   const profile = profileQuery.data;
@@ -38,9 +38,7 @@ export function IntroductionSheet({ account, onClose }) {
             label={t('profile.introduction.practiceName')}
             autoCapitalize="words"
             autoComplete="organization"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => bioRef.current.focus()}
+            {...practiceNameProps}
           />
           <TextField
             {...form.bindField('bio')}
@@ -49,6 +47,7 @@ export function IntroductionSheet({ account, onClose }) {
             placeholder={t('profile.introduction.placeholder')}
             hint={t('profile.introduction.hint')}
             multiline
+            rows={5}
           />
         </>
       )}
