@@ -18,7 +18,7 @@ export function InviteCodeField({ value, onChange, isChecking, isValid, ...field
     <TextField
       label={t('landing.code')}
       hint={value.length < INVITE_CODE_LENGTH && t('landing.codeHint')}
-      placeholder="••••-••••"
+      placeholder="____-____"
       textVariant="code"
       value={formatInviteCode(value)}
       onChange={(text) => onChange(parseInviteCode(text).slice(0, INVITE_CODE_LENGTH))}
