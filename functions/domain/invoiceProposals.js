@@ -40,17 +40,23 @@ export function listEntryIds(lines) {
   return lines.filter((line) => line.rosterEntry).map((line) => line.rosterEntry.id);
 }
 
-/** Records edited `lines` with the entries that `proposal` had, so that the edit can follow roster changes. */
+/** Records edited `lines` relative to `proposal`, so that the edit can follow changes of the roster and the rates. */
 export function createProposalEdit(proposal, lines) {
-  return { lines, reviewedEntryIds: listEntryIds(proposal.lines) };
+  return {
+    lines,
+    reviewedEntryIds: listEntryIds(proposal.lines),
+    unchangedEntryIds: listEntryIds(lines.filter((line) => proposal.lines.includes(line))),
+  };
 }
 
-/** Returns `proposal` with the edited lines, without entries that it has lost and with those that it has gained. */
-export function applyProposalEdit(proposal, { lines, reviewedEntryIds }) {
-  const entryIds = listEntryIds(proposal.lines);
-  const editedLines = lines.filter((line) => !line.rosterEntry || entryIds.includes(line.rosterEntry.id));
+/** Applies an edit to the latest `proposal`, which may have gained, lost or repriced entries since. */
+export function applyProposalEdit(proposal, { lines, reviewedEntryIds, unchangedEntryIds }) {
+  const linesByEntryId = new Map(proposal.lines.map((line) => [line.rosterEntry.id, line]));
+  const keptLines = lines
+    .filter((line) => !line.rosterEntry || linesByEntryId.has(line.rosterEntry.id))
+    .map((line) => (unchangedEntryIds.includes(line.rosterEntry?.id) ? linesByEntryId.get(line.rosterEntry.id) : line));
   const addedLines = proposal.lines.filter((line) => !reviewedEntryIds.includes(line.rosterEntry.id));
-  return { ...proposal, lines: [...editedLines, ...addedLines], isEdited: true };
+  return { ...proposal, lines: [...keptLines, ...addedLines], isEdited: true };
 }
 
 /** Returns the item of `issueInvoices`' `invoices` for a proposal or a hand-written invoice. */

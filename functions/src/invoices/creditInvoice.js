@@ -1,9 +1,8 @@
 import { ACCESS } from '../../domain/access.js';
-import { listEntryIds } from '../../domain/invoiceProposals.js';
 import { isCreditInvoice } from '../../domain/invoices.js';
 import { creditInvoiceSchema } from '../../domain/schemas/invoices.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
-import { getRecord } from '../infrastructure/records.js';
+import { getRecord, listRecords } from '../infrastructure/records.js';
 import { createRefusal } from '../infrastructure/refusals.js';
 import { runAction } from '../infrastructure/runAction.js';
 import { requireCoordinator } from '../organisations/memberships.js';
@@ -36,6 +35,8 @@ export const creditInvoice = defineCallable({
       const invoiceReference = firestore.doc(`invoices/${invoiceId}`);
       const invoice = await getRecord(invoiceReference, transaction);
       assertCreditable(invoice, { orgId, invoiceId });
+      const entriesQuery = firestore.collection('rosterEntries').where('invoiceId', '==', invoiceId);
+      const lockedEntries = await listRecords(entriesQuery, transaction);
 
       const invoices = [buildCreditInvoice(invoice, reason)];
       const [credit] = await storeNumberedInvoices(context, { orgId, invoices }, transaction);
@@ -44,8 +45,8 @@ export const creditInvoice = defineCallable({
         creditInvoiceNumber: credit.number,
         isOutstanding: false,
       });
-      for (const entryId of listEntryIds(invoice.lines)) {
-        transaction.update(firestore.doc(`rosterEntries/${entryId}`), { invoiceId: null });
+      for (const entry of lockedEntries) {
+        transaction.update(firestore.doc(`rosterEntries/${entry.id}`), { invoiceId: null });
       }
       addNotification(buildInvoiceNotification('invoice_credited', [credit]));
       return { invoiceId: credit.id };

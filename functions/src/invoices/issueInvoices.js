@@ -10,8 +10,11 @@ import { runAction } from '../infrastructure/runAction.js';
 import { requireCoordinator } from '../organisations/memberships.js';
 import { buildInvoice } from './buildInvoice.js';
 import { buildInvoiceNotification } from './buildInvoiceNotification.js';
+import { createKeyedQueue } from './createKeyedQueue.js';
 import { getBillingSettings } from './getBillingSettings.js';
 import { storeNumberedInvoices } from './storeNumberedInvoices.js';
+
+const enqueueRun = createKeyedQueue();
 
 function listDraftEntryIds(draft) {
   return draft.lines.map((line) => line.rosterEntryId).filter(Boolean);
@@ -70,25 +73,30 @@ function partitionDrafts({ orgId, drafts, now }, { members, memberships, ...stat
   return { invoices, skipped };
 }
 
+function issueDrafts(context, { orgId, invoices: drafts }) {
+  return runAction(context, async ({ transaction, addNotification }) => {
+    const { firestore, now } = context;
+    await requireCoordinator(context, orgId, transaction);
+    const state = await readRunState(firestore, { orgId, drafts }, transaction);
+    const { invoices, skipped } = partitionDrafts({ orgId, drafts, now }, state);
+    const storedInvoices = await storeNumberedInvoices(context, { orgId, invoices }, transaction);
+
+    for (const invoice of storedInvoices) {
+      for (const entryId of listEntryIds(invoice.lines)) {
+        transaction.update(firestore.doc(`rosterEntries/${entryId}`), { invoiceId: invoice.id });
+      }
+      addNotification(buildInvoiceNotification('invoice_issued', [invoice]));
+    }
+    return { invoiceIds: storedInvoices.map((invoice) => invoice.id), skipped };
+  });
+}
+
 /** Issues one invoice per member and locks its roster entries. Returns `{ invoiceIds, skipped }`, by `userId`. */
 export const issueInvoices = defineCallable({
   access: ACCESS.verified,
   schema: issueInvoicesSchema,
   options: { memory: '512MiB', timeoutSeconds: 120 },
-  handleRequest: (context, { orgId, invoices: drafts }) =>
-    runAction(context, async ({ transaction, addNotification }) => {
-      const { firestore, now } = context;
-      await requireCoordinator(context, orgId, transaction);
-      const state = await readRunState(firestore, { orgId, drafts }, transaction);
-      const { invoices, skipped } = partitionDrafts({ orgId, drafts, now }, state);
-      const storedInvoices = await storeNumberedInvoices(context, { orgId, invoices }, transaction);
-
-      for (const invoice of storedInvoices) {
-        for (const entryId of listEntryIds(invoice.lines)) {
-          transaction.update(firestore.doc(`rosterEntries/${entryId}`), { invoiceId: invoice.id });
-        }
-        addNotification(buildInvoiceNotification('invoice_issued', [invoice]));
-      }
-      return { invoiceIds: storedInvoices.map((invoice) => invoice.id), skipped };
-    }),
+  // The transaction alone keeps numbers gapless, but twenty that contend for the counter can exhaust their
+  // retries. So within an instance, one caller's runs are serialised.
+  handleRequest: (context, input) => enqueueRun(context.user.id, () => issueDrafts(context, input)),
 });
