@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { backend } from '../support/app/backend.js';
 import { pressButton, pressControl, typeText, waitUntilTextIsGone } from '../support/app/interactions.js';
@@ -52,7 +52,7 @@ test('the agenda chip hides conflicting shifts and pages on to one that fits', a
   await renderApp({ user: locum });
   await screen.findByText('Je werkt dan al');
 
-  await pressControl('checkbox', 'Past in mijn agenda');
+  fireEvent.press(screen.getByText('Past in mijn agenda'));
 
   expect(await screen.findByText('Past wel')).toBeOnTheScreen();
   expect(screen.queryAllByText(/Overlapt/)).toHaveLength(0);

@@ -55,7 +55,6 @@ export function SearchScreen({ navigation }) {
         )}
         <Chip
           role="checkbox"
-          icon={hidesConflicts ? 'check' : undefined}
           label={t('search.fitsAgenda')}
           isSelected={hidesConflicts}
           onPress={() => setHidesConflicts(!hidesConflicts)}
