@@ -6,10 +6,10 @@ import { getDisplayStatus } from '../functions/domain/invoices.js';
 import { FIXED_CELL_FONT_SCALE } from '../lib/design/dimensions.js';
 import { INVOICE_STATUS_STYLES } from '../lib/design/invoiceStyles.js';
 import { AmountRow, RowCheckbox } from './AmountRow.js';
-import { IconTile, ListCardItem, Text } from './ui/index.js';
+import { IconTile, Text } from './ui/index.js';
 
-/** An invoice in a joined list. `onToggle(invoiceId)` adds a checkbox. */
-export const InvoiceRow = memo(function InvoiceRow({ invoice, title, detail, isFirst, isLast, isChecked, onToggle }) {
+/** Opens its invoice. `onToggle(invoiceId)` adds a checkbox. */
+export const InvoiceRow = memo(function InvoiceRow({ invoice, title, detail, isChecked, onToggle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = getDisplayStatus(invoice);
@@ -23,20 +23,18 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice, title, detail, isF
   );
 
   return (
-    <ListCardItem isFirst={isFirst} isLast={isLast}>
-      <AmountRow
-        leading={!onToggle && <IconTile icon={icon} tone={tone} />}
-        title={title}
-        detail={detail}
-        cents={invoice.totalCents}
-        caption={
-          <Text variant="label" color={tone} maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}>
-            {t(`invoices.statuses.${status}`)}
-          </Text>
-        }
-        action={checkbox}
-        onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
-      />
-    </ListCardItem>
+    <AmountRow
+      leading={!onToggle && <IconTile icon={icon} tone={tone} />}
+      title={title}
+      detail={detail}
+      cents={invoice.totalCents}
+      caption={
+        <Text variant="label" color={tone} maxFontSizeMultiplier={FIXED_CELL_FONT_SCALE}>
+          {t(`invoices.statuses.${status}`)}
+        </Text>
+      }
+      action={checkbox}
+      onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
+    />
   );
 });

@@ -11,7 +11,8 @@ import { joinDetails } from '../lib/format/text.js';
 import { AmountCard } from './AmountCard.js';
 import { InvoiceRow } from './InvoiceRow.js';
 import { InvoicesSkeleton } from './InvoicesSkeleton.js';
-import { Button, EmptyView, InlineAlert, PeriodStepper, QueryView, ScreenSection, VirtualList } from './ui/index.js';
+import { RowList } from './RowList.js';
+import { Button, EmptyView, InlineAlert, PeriodStepper, QueryView, ScreenSection } from './ui/index.js';
 
 function MissingBillingAlert() {
   const { t } = useTranslation();
@@ -53,8 +54,7 @@ export function OwnInvoiceList({ orgId, year, query, showPreviousYear, showNextY
   function renderList(yearInvoices) {
     const invoices = yearInvoices.filter((invoice) => !orgId || invoice.orgId === orgId);
     return (
-      <VirtualList
-        isJoined
+      <RowList
         items={invoices}
         query={query}
         header={
@@ -68,13 +68,11 @@ export function OwnInvoiceList({ orgId, year, query, showPreviousYear, showNextY
             <Button variant="tinted" label={t('invoices.viewYear', { year: year - 1 })} onPress={showPreviousYear} />
           </EmptyView>
         }
-        renderItem={(invoice, index) => (
+        renderRow={(invoice) => (
           <InvoiceRow
             invoice={invoice}
             title={formatInvoicePeriod(invoice)}
             detail={orgId ? invoice.number : `${invoice.customer.name}\n${invoice.number}`}
-            isFirst={index === 0}
-            isLast={index === invoices.length - 1}
           />
         )}
       />

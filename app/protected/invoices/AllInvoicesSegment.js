@@ -3,15 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { InvoiceRow } from '../../../components/InvoiceRow.js';
 import { MemberPickerSheet } from '../../../components/MemberPickerSheet.js';
-import {
-  Chip,
-  ChipGroup,
-  EmptyView,
-  QueryView,
-  ScreenSection,
-  SkeletonRows,
-  VirtualList,
-} from '../../../components/ui/index.js';
+import { RowList } from '../../../components/RowList.js';
+import { Chip, ChipGroup, EmptyView, QueryView, ScreenSection, SkeletonRows } from '../../../components/ui/index.js';
 import { useOrganisationInvoices } from '../../../hooks/invoices.js';
 import { formatInvoiceReference } from '../../../lib/format/invoices.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
@@ -29,16 +22,8 @@ export function AllInvoicesSegment({ orgId }) {
     </EmptyView>
   );
 
-  function renderRow(invoice, index) {
-    return (
-      <InvoiceRow
-        invoice={invoice}
-        title={invoice.supplier.name}
-        detail={formatInvoiceReference(invoice)}
-        isFirst={index === 0}
-        isLast={index === query.data.length - 1}
-      />
-    );
+  function renderRow(invoice) {
+    return <InvoiceRow invoice={invoice} title={invoice.supplier.name} detail={formatInvoiceReference(invoice)} />;
   }
 
   return (
@@ -55,7 +40,7 @@ export function AllInvoicesSegment({ orgId }) {
         </ChipGroup>
       </ScreenSection>
       <QueryView query={query} skeleton={<SkeletonRows count={7} />}>
-        {(invoices) => <VirtualList isJoined items={invoices} query={query} empty={empty} renderItem={renderRow} />}
+        {(invoices) => <RowList items={invoices} query={query} empty={empty} renderRow={renderRow} />}
       </QueryView>
     </>
   );

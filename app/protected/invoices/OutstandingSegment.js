@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AmountCard } from '../../../components/AmountCard.js';
 import { InvoiceRow } from '../../../components/InvoiceRow.js';
 import { InvoicesSkeleton } from '../../../components/InvoicesSkeleton.js';
-import { ActionBar, Button, EmptyView, QueryView, VirtualList } from '../../../components/ui/index.js';
+import { RowList } from '../../../components/RowList.js';
+import { ActionBar, Button, EmptyView, QueryView } from '../../../components/ui/index.js';
 import { toggleItem } from '../../../functions/domain/arrays.js';
 import { sumTotalCents } from '../../../functions/domain/invoiceTotals.js';
 import { useOutstandingInvoices } from '../../../hooks/invoices.js';
@@ -59,19 +60,16 @@ function OutstandingList({ invoices, query }) {
 
   return (
     <>
-      <VirtualList
-        isJoined
+      <RowList
         items={invoices}
         query={query}
         header={header}
         empty={empty}
-        renderItem={(invoice, index) => (
+        renderRow={(invoice) => (
           <InvoiceRow
             invoice={invoice}
             title={invoice.supplier.name}
             detail={formatInvoiceReference(invoice)}
-            isFirst={index === 0}
-            isLast={index === invoices.length - 1}
             isChecked={selectedIds.includes(invoice.id)}
             onToggle={toggleInvoice}
           />

@@ -1,7 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, VirtualList } from '../../../components/ui/index.js';
+import { RowList } from '../../../components/RowList.js';
+import { ActionBar, Button } from '../../../components/ui/index.js';
 import { toggleItem } from '../../../functions/domain/arrays.js';
 import { applyProposalEdit, isIssuable } from '../../../functions/domain/invoiceProposals.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
@@ -62,16 +63,13 @@ export function ProposalList({ orgId, rosterProposals, query, edits: { editsById
 
   return (
     <>
-      <VirtualList
-        isJoined
+      <RowList
         items={proposals}
         query={query}
         header={header}
-        renderItem={(proposal, index) => (
+        renderRow={(proposal) => (
           <ProposalRow
             proposal={proposal}
-            isFirst={index === 0}
-            isLast={index === proposals.length - 1}
             isChecked={!excludedIds.includes(proposal.id)}
             onToggle={toggleProposal}
             onOpen={openProposal}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, RowCheckbox } from '../../../components/AmountRow.js';
-import { Avatar, ListCardItem } from '../../../components/ui/index.js';
+import { Avatar } from '../../../components/ui/index.js';
 import { hasMissingRate, isIssuable } from '../../../functions/domain/invoiceProposals.js';
 import { getTotalCents, getTotalHours } from '../../../functions/domain/invoiceTotals.js';
 import { formatInvoiceHours, formatMissingDetails } from '../../../lib/format/invoices.js';
@@ -19,7 +19,7 @@ function describeProposal(t, { lines, missingDetails, isEdited }) {
   return isEdited ? t('invoicing.edited') : t('common.shiftCount', { count: lines.length });
 }
 
-export const ProposalRow = memo(function ProposalRow({ proposal, isChecked, onToggle, onOpen, ...itemProps }) {
+export const ProposalRow = memo(function ProposalRow({ proposal, isChecked, onToggle, onOpen }) {
   const { t } = useTranslation();
   const { id, userId, userName, lines, missingDetails } = proposal;
   const canIssue = isIssuable(proposal);
@@ -28,15 +28,13 @@ export const ProposalRow = memo(function ProposalRow({ proposal, isChecked, onTo
   );
 
   return (
-    <ListCardItem {...itemProps}>
-      <AmountRow
-        leading={<Avatar name={userName} />}
-        title={userName}
-        detail={joinDetails(formatInvoiceHours(getTotalHours(lines)), describeProposal(t, proposal))}
-        cents={canIssue ? getTotalCents(lines) : null}
-        action={missingDetails.length > 0 ? <MissingDetailsLink userId={userId} userName={userName} /> : checkbox}
-        onPress={() => onOpen(proposal)}
-      />
-    </ListCardItem>
+    <AmountRow
+      leading={<Avatar name={userName} />}
+      title={userName}
+      detail={joinDetails(formatInvoiceHours(getTotalHours(lines)), describeProposal(t, proposal))}
+      cents={canIssue ? getTotalCents(lines) : null}
+      action={missingDetails.length > 0 ? <MissingDetailsLink userId={userId} userName={userName} /> : checkbox}
+      onPress={() => onOpen(proposal)}
+    />
   );
 });
