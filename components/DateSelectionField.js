@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getToday } from '../functions/domain/amsterdamTime.js';
-import { getMonth, getMonthRange } from '../functions/domain/dates.js';
+import { getMonth, getMonthRange, listDates } from '../functions/domain/dates.js';
 import { listWorkdays, toggleDates } from '../functions/domain/dateSelection.js';
 import { findPublicHoliday } from '../functions/domain/holidays.js';
 import { findDateError, getLatestAllowedDate } from '../functions/domain/periods.js';
@@ -11,8 +11,20 @@ import { formatDate } from '../lib/format/dates.js';
 import { formatReason } from '../lib/format/errors.js';
 import { formatList } from '../lib/format/text.js';
 import { useSheets } from '../providers/SheetProvider.js';
+import { CalendarLegend } from './CalendarLegend.js';
 import { RepeatWeekdaySheet } from './RepeatWeekdaySheet.js';
 import { Button, Column, FieldFrame, InlineAlert, MonthCalendar, Row } from './ui/index.js';
+
+const HOLIDAY_TONE = 'danger';
+
+/** Returns one mark per tone. Public holidays share a label. */
+function listLegendMarks(t, marks) {
+  const labelsByTone = new Map(marks.map(({ tone, label }) => [tone, label]));
+  return [...labelsByTone].map(([tone, label]) => ({
+    tone,
+    label: tone === HOLIDAY_TONE ? t('dateSelection.publicHoliday') : label,
+  }));
+}
 
 function HolidayNotice({ dates }) {
   const { t } = useTranslation();
@@ -40,6 +52,8 @@ export function DateSelectionField({ value, onChange, error, getMarks, maxCount 
   const bounds = { minDate: getToday(now), maxDate: getLatestAllowedDate(now) };
   const [month, setMonth] = useState(initialMonth ?? getMonth(value[0] ?? bounds.minDate));
   const [isRefused, setIsRefused] = useState(false);
+  const { dateFrom, dateTo } = getMonthRange(month);
+  const firstSelectableDate = dateFrom > bounds.minDate ? dateFrom : bounds.minDate;
 
   function changeSelection(selection) {
     const isTooLarge = selection.length > maxCount;
@@ -55,11 +69,9 @@ export function DateSelectionField({ value, onChange, error, getMarks, maxCount 
   }
 
   function openRepeatSheet(weekday) {
-    const { dateFrom } = getMonthRange(month);
-    const initialDate = dateFrom > bounds.minDate ? dateFrom : bounds.minDate;
     openSheet(RepeatWeekdaySheet, {
       weekday,
-      initialDate,
+      initialDate: firstSelectableDate,
       bounds,
       maxCount,
       selection: value,
@@ -69,7 +81,7 @@ export function DateSelectionField({ value, onChange, error, getMarks, maxCount 
 
   function getDayMarks(date) {
     const holiday = findPublicHoliday(date);
-    const holidayMarks = holiday ? [{ tone: 'danger', label: t(`holidays.${holiday}`) }] : [];
+    const holidayMarks = holiday ? [{ tone: HOLIDAY_TONE, label: t(`holidays.${holiday}`) }] : [];
     return [...holidayMarks, ...(getMarks?.(date) ?? [])];
   }
 
@@ -85,6 +97,7 @@ export function DateSelectionField({ value, onChange, error, getMarks, maxCount 
         onWeekPress={toggleWeek}
         onWeekdayPress={openRepeatSheet}
       />
+      <CalendarLegend marks={listLegendMarks(t, listDates(dateFrom, dateTo).flatMap(getDayMarks))} />
       <Row gap="lg">
         <FieldFrame
           error={isRefused ? formatReason({ reason: 'TOO_MANY_DATES', max: maxCount }) : error}

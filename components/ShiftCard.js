@@ -39,7 +39,7 @@ export function ShiftCard({ shift, title, detail, timesLabel, badges, trailing, 
               <ShiftTypeBadge type={shift.type} />
               {badges}
             </Row>
-            {trailing}
+            {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
           </Row>
         </Column>
       </Card>
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: SPACE.md },
   stripe: { width: 4, alignSelf: 'stretch', borderRadius: CORNER_RADIUS.pill },
   badges: { flexShrink: 1, gap: 6 },
+  trailing: { maxWidth: '100%', marginLeft: 'auto' },
   action: { position: 'absolute', right: SPACE.md, bottom: SPACE.xs },
 });

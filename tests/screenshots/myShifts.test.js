@@ -1,6 +1,7 @@
 import { clickButton, clickControl } from '../support/browser.js';
 import { defineScene } from '../support/scenes.js';
 
+const LONG_PRESS_MS = 1000;
 const POSTED_SCENE = { userId: 'marieke', path: 'my-shifts' };
 
 async function selectAllShifts(page) {
@@ -37,13 +38,16 @@ for (const [sheetName, buttonName, expectedText] of [
     expectedText,
   });
 }
-defineScene('MyShifts-seriesSelection', {
+defineScene('MyShifts-longPress', {
   ...POSTED_SCENE,
   prepare: async (page) => {
     await clickButton(page, /Reeks van 10/);
-    await clickButton(page, 'Reeks selecteren');
+    await page
+      .getByRole('button', { name: /^Vr \d/ })
+      .first()
+      .click({ delay: LONG_PRESS_MS });
   },
-  expectedText: '10 geselecteerd',
+  expectedText: '1 geselecteerd',
 });
 // Both shifts are skipped, so nothing is saved: one follows the roster, and the other would end before it starts.
 defineScene('SkippedShiftsSheet', {
