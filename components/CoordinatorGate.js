@@ -12,7 +12,7 @@ export function CoordinatorGate({ orgId, children }) {
     return children;
   }
   return (
-    <Screen header={<StackHeader title={t('rosterEditor.title')} />}>
+    <Screen header={<StackHeader title={t('hub.console')} />}>
       <ScrollContent>
         <UnavailableView title={t('console.unavailableTitle')} message={t('console.unavailableMessage')} />
       </ScrollContent>

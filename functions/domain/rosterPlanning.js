@@ -3,6 +3,8 @@ import { findConflictingBooking } from './bookings.js';
 import { addDaysToDate, getMonth, getWeekStart } from './dates.js';
 import { comparePeriods, hasEnded, sumDurationMinutes } from './periods.js';
 
+const POST_COLLATOR = new Intl.Collator('nl');
+
 /** Returns the Monday and Sunday of the week of `date`. */
 export function getWeekRange(date) {
   const dateFrom = getWeekStart(date);
@@ -16,7 +18,9 @@ export function listWeekMonths({ dateFrom, dateTo }) {
 
 /** Returns a copy ordered by `date`, `start` and `post`. */
 export function sortEntries(entries) {
-  return [...entries].sort((left, right) => comparePeriods(left, right) || left.post.localeCompare(right.post));
+  return [...entries].sort(
+    (left, right) => comparePeriods(left, right) || POST_COLLATOR.compare(left.post, right.post),
+  );
 }
 
 export function isVacantEntry(entry) {

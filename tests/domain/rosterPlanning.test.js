@@ -59,10 +59,13 @@ test('a vacancy within 8 hours after a night shift carries a warning', () => {
   assert.deepEqual(getAssignmentState([afternoon, OWN_NIGHT]), { control: 'unchecked', warning: 'shortRest' });
 });
 
+test("a tap opens the member's taken-over entry instead of releasing it", () => {
+  assert.equal(getAssignmentState([{ ...OWN_EVENING, status: 'published', shiftId: 'shift' }]).control, 'checkedLink');
+});
+
 for (const [description, entry] of [
   ["a colleague's entry", { ...VACANCY, userId: 'joost' }],
   ['an entry that has ended', { ...VACANCY, date: '2027-02-01' }],
-  ['an entry with a shift', { ...OWN_EVENING, status: 'published', shiftId: 'shift' }],
 ]) {
   test(`a tap opens ${description} instead of toggling it`, () => {
     assert.equal(getAssignmentState([entry]).control, 'link');

@@ -40,7 +40,7 @@ defineScene('Roster-empty', {
   path: getHubPath('roster', 'amstelkade'),
   expectedText: 'Je hebt deze dag geen dienst',
 });
-defineScene('OfferEntriesSheet', {
+defineScene('TakeoverSheet', {
   userId: 'sanne',
   path: getHubPath('roster'),
   prepare: (page) => clickButton(page, 'Ter overname aanbieden'),

@@ -1,4 +1,5 @@
-import { getDraftWeek } from '../../dev/seed/rosterPlan.js';
+import { getDateFromToday, getDraftWeek } from '../../dev/seed/rosterPlan.js';
+import { addMonthsToMonth, getMonth } from '../../functions/domain/dates.js';
 import { clickButton, clickControl } from '../support/browser.js';
 import { defineScene } from '../support/scenes.js';
 
@@ -44,6 +45,21 @@ defineScene('RosterEditor-assigning', {
     await clickButton(page, new RegExp(`${holderName}.*Nu`));
   },
   expectedText: 'Kan niet',
+});
+defineScene('RosterEditor-published', { userId: 'pieter', path: EDITOR_PATH, expectedText: 'Aangeboden' });
+// The server refuses to delete an invoiced entry, so the seed stays as it is.
+defineScene('SkippedEntriesSheet', {
+  userId: 'pieter',
+  path: `${EDITOR_PATH}?date=${addMonthsToMonth(getMonth(getDateFromToday(0)), -2)}-07`,
+  prepare: async (page) => {
+    await clickButton(page, 'Meer acties');
+    await clickButton(page, /Diensten selecteren/);
+    await clickControl(page, 'checkbox', /Gefactureerd/);
+    await clickButton(page, 'Verwijderen');
+    await page.getByText('Dienst verwijderen?').waitFor();
+    await clickButton(page, 'Verwijderen');
+  },
+  expectedText: '1 dienst overgeslagen',
 });
 defineScene('RosterEditor-empty', {
   userId: 'ruben',

@@ -7,7 +7,7 @@ import { formatDate } from '../../../lib/format/dates.js';
 import { formatEntryTitle } from '../../../lib/format/rosterEntries.js';
 import { joinDetails } from '../../../lib/format/text.js';
 
-const IS_CHECKED_BY_CONTROL = { checked: true, unchecked: false };
+const IS_CHECKED_BY_CONTROL = { checked: true, checkedLink: true, unchecked: false };
 
 /** `control` and `warning` come from `entryStates.js`. `showsDraft` marks a draft among published entries. */
 export const EntryRow = memo(function EntryRow({ entry, control, warning, showsDraft, onPress, onLongPress }) {

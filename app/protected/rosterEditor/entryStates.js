@@ -1,5 +1,5 @@
-// A row's `control` decides its end and what a tap does: `link` opens the entry, `checked` and `unchecked`
-// toggle it, and `busy` explains why the member cannot take it.
+// A row's `control` decides its end and what a tap does: `link` and `checkedLink` open the entry, `checked` and
+// `unchecked` toggle it, and `busy` explains why the member cannot take it.
 import { findConflictingBooking, hasShortRest } from '../../../functions/domain/bookings.js';
 import { hasEnded } from '../../../functions/domain/periods.js';
 import { findDoubleBookedIds, isDraftEntry, isVacantEntry } from '../../../functions/domain/rosterPlanning.js';
@@ -13,7 +13,7 @@ function getAssignmentState(entry, { memberEntries, busyEntryIds }) {
     return isBusy ? { control: 'busy', warning: 'busy' } : { control: 'unchecked', warning: restWarning };
   }
   // Releasing an offered or taken-over entry cancels its shift, which a stray tap must not do.
-  return { control: entry.shiftId ? 'link' : 'checked', warning: isBusy ? 'doubleBooked' : restWarning };
+  return { control: entry.shiftId ? 'checkedLink' : 'checked', warning: isBusy ? 'doubleBooked' : restWarning };
 }
 
 /**

@@ -36,7 +36,7 @@ export function useEditorMode() {
         setMode((mode) => ({ ...mode, selectedIds: toggleItem(mode.selectedIds, entry.id) }));
       } else if (entry.invoiceId) {
         showToast({ title: t('rosterEntry.notices.invoiced'), icon: 'lock' });
-      } else if (control === 'link') {
+      } else if (control === 'link' || control === 'checkedLink') {
         openSheet(EditEntrySheet, { entry });
       } else if (control === 'busy') {
         showToast({ title: t('rosterAssignment.busy', { name: getFirstName(member.name) }), tone: 'warning' });

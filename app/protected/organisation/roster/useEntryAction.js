@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { OfferEntriesSheet } from '../../../../components/OfferEntriesSheet.js';
 import { isCoordinatorMembership } from '../../../../functions/domain/organisations.js';
 import { hasEnded } from '../../../../functions/domain/periods.js';
 import { isVacantEntry } from '../../../../functions/domain/rosterPlanning.js';
-import { formatDate } from '../../../../lib/format/dates.js';
-import { formatEntryTitle } from '../../../../lib/format/rosterEntries.js';
-import { joinDetails } from '../../../../lib/format/text.js';
 import { useSheets } from '../../../../providers/SheetProvider.js';
+import { TakeoverSheet } from './TakeoverSheet.js';
 
 /** Returns `getAction(entry)`: what the member can do with a published entry, as `Button` props, or null. */
 export function useEntryAction({ organisation, membership, now }) {
@@ -20,16 +17,6 @@ export function useEntryAction({ organisation, membership, now }) {
     return { label, onPress: () => navigation.navigate(routeName, params) };
   }
 
-  function openTakeoverSheet(entry) {
-    openSheet(OfferEntriesSheet, {
-      orgId: organisation.id,
-      entries: [entry],
-      overline: joinDetails(formatDate(entry.date), formatEntryTitle(entry)),
-      title: t('roster.actions.offer'),
-      message: t('rosterOffer.takeoverMessage', { name: organisation.name }),
-    });
-  }
-
   return function getAction(entry) {
     const isOwn = entry.userId === membership.userId;
     const isActive = !hasEnded(entry, now);
@@ -37,7 +24,11 @@ export function useEntryAction({ organisation, membership, now }) {
       return createLink(t('roster.actions.viewShift'), 'ShiftDetail', { shiftId: entry.shiftId });
     }
     if (isActive && isOwn) {
-      return { label: t('roster.actions.offer'), onPress: () => openTakeoverSheet(entry), requiresNetwork: true };
+      return {
+        label: t('roster.actions.offer'),
+        onPress: () => openSheet(TakeoverSheet, { organisation, entry }),
+        requiresNetwork: true,
+      };
     }
     if (isActive && isVacantEntry(entry) && isCoordinatorMembership(membership)) {
       return createLink(t('roster.actions.assign'), 'RosterEditor', { orgId: organisation.id, date: entry.date });
