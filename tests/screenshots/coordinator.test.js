@@ -26,7 +26,10 @@ defineConsoleScene('RejectApplicationSheet', 'members/youssef', {
   expectedText: 'Aanmelding afwijzen?',
 });
 defineConsoleScene('MemberRoleSheet', 'members/sanne', {
-  prepare: (page) => page.getByRole('switch').first().click(),
+  prepare: async (page) => {
+    await page.getByText('Artsdiploma').waitFor();
+    await page.getByRole('switch').first().click();
+  },
   expectedText: 'Coördinator maken?',
 });
 defineConsoleScene('MemberManagement', 'members', { expectedText: 'André Yılmaz' });

@@ -16,7 +16,7 @@ export function CoordinatorPickerSheet({ onPick, onClose }) {
       title={t('newOrganisation.pickCoordinator')}
       searchProps={{ placeholder: t('newOrganisation.searchPlaceholder'), value: searchText, onChange: setSearchText }}
       query={query}
-      getDetail={(account) => joinDetails(t(`roles.${account.role}`), account.placeName, account.registerNumber)}
+      getDetail={(account) => joinDetails(t(`roles.${account.role}`), account.placeName)}
       onPick={onPick}
       onClose={onClose}
     />

@@ -47,7 +47,8 @@ function OwnMemberships({ memberships, onPress }) {
 export function OrganisationDirectory() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const home = getHomePlace(useAccount());
+  const account = useAccount();
+  const home = getHomePlace(account);
   const [searchText, setSearchText] = useState('');
   const query = useOrganisationSearch(searchText);
   const memberships = useOwnMemberships().data?.filter((membership) => membership.status !== 'left') ?? [];
@@ -70,11 +71,8 @@ export function OrganisationDirectory() {
 
   const header = searchText === '' && (
     <>
-      {memberships.length > 0 ? (
-        <OwnMemberships memberships={memberships} onPress={openOrganisation} />
-      ) : (
-        <DirectoryIntro />
-      )}
+      {memberships.length > 0 && <OwnMemberships memberships={memberships} onPress={openOrganisation} />}
+      {memberships.length === 0 && account.role !== 'staff' && <DirectoryIntro />}
       <SectionTitle title={t('directory.allTitle')} />
     </>
   );
