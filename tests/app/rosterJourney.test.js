@@ -6,7 +6,6 @@ import { closeApp, renderApp } from '../support/app/renderApp.js';
 import { resetPhoneClock, setPhoneClock } from '../support/app/phoneClock.js';
 
 const DATE = backend.getRelativeDate(3);
-const JOURNEY_TIMEOUT_MS = 240_000;
 
 function openHub(user) {
   return renderApp({ user, path: 'organisation' });
@@ -87,22 +86,18 @@ async function exportInvoice(colleague, totalText) {
   return fileService.sharedFiles[0];
 }
 
-test(
-  'an entry goes from the roster through a takeover and the board to an invoice PDF',
-  async () => {
-    const { organisation, coordinator, member: holder } = await backend.createInvoicingSetup();
-    const colleague = await backend.createBillableMember(organisation, { name: 'Joost Hendriks' });
+test('an entry goes from the roster through a takeover and the board to an invoice PDF', async () => {
+  const { organisation, coordinator, member: holder } = await backend.createInvoicingSetup();
+  const colleague = await backend.createBillableMember(organisation, { name: 'Joost Hendriks' });
 
-    await planAndPublishEntry(coordinator);
-    await offerEntry(holder);
-    await respondToOffer(colleague);
-    await matchColleague(holder);
-    await expectColleagueOnBoard(coordinator);
-    await moveEntryToLastMonth(organisation);
-    await issueInvoice(coordinator);
-    const file = await exportInvoice(colleague, '644,76');
+  await planAndPublishEntry(coordinator);
+  await offerEntry(holder);
+  await respondToOffer(colleague);
+  await matchColleague(holder);
+  await expectColleagueOnBoard(coordinator);
+  await moveEntryToLastMonth(organisation);
+  await issueInvoice(coordinator);
+  const file = await exportInvoice(colleague, '644,76');
 
-    expect(atob(file.base64)).toMatch(/^%PDF-/);
-  },
-  JOURNEY_TIMEOUT_MS,
-);
+  expect(atob(file.base64)).toMatch(/^%PDF-/);
+});
