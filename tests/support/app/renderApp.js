@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
-import { setLogLevel } from 'firebase/firestore';
+import { doc, getDocFromServer, setLogLevel } from 'firebase/firestore';
 import { Linking } from 'react-native';
 
 import { App } from '../../../app/App.js';
@@ -30,10 +30,19 @@ function mockLinking(initialUrl) {
   });
 }
 
+/**
+ * The emulator keeps evaluating the listeners of a closed connection on every write, which slows all later tests.
+ * A read travels on the same stream as their removal, so once it settles they are gone.
+ */
+function waitUntilListenersAreRemoved() {
+  return Promise.allSettled([getDocFromServer(doc(firebase.firestore, 'users', 'nobody'))]);
+}
+
 /** Ends the running app. What it stored on the phone stays. */
 export async function closeApp() {
   await cleanupAsync();
   if (firebase) {
+    await waitUntilListenersAreRemoved();
     await deleteApp(firebase.app);
     firebase = null;
   }
