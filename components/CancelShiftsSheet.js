@@ -4,7 +4,7 @@ import { removeDuplicates } from '../functions/domain/arrays.js';
 import { useCancelShifts } from '../hooks/postedShifts.js';
 import { formatShiftSpan } from '../lib/format/shifts.js';
 import { formatList } from '../lib/format/text.js';
-import { useShiftResultReport } from './SkippedShiftsSheet.js';
+import { useShiftResultReport } from './useShiftResultReport.js';
 import { ConfirmSheet, InlineAlert } from './ui/index.js';
 
 export function CancelShiftsSheet({ shifts, onDone, onClose }) {

@@ -17,13 +17,11 @@ import { Button, Column, FieldFrame, InlineAlert, MonthCalendar, Row } from './u
 
 const HOLIDAY_TONE = 'danger';
 
-/** Returns one mark per tone. Public holidays share a label. */
+/** In the legend, all public holidays share one label. */
 function listLegendMarks(t, marks) {
-  const labelsByTone = new Map(marks.map(({ tone, label }) => [tone, label]));
-  return [...labelsByTone].map(([tone, label]) => ({
-    tone,
-    label: tone === HOLIDAY_TONE ? t('dateSelection.publicHoliday') : label,
-  }));
+  return marks.map((mark) =>
+    mark.tone === HOLIDAY_TONE ? { ...mark, label: t('dateSelection.publicHoliday') } : mark,
+  );
 }
 
 function HolidayNotice({ dates }) {
@@ -51,13 +49,13 @@ export function DateSelectionField({ value, onChange, error, getMarks, maxCount 
   const now = useNow();
   const bounds = { minDate: getToday(now), maxDate: getLatestAllowedDate(now) };
   const [month, setMonth] = useState(initialMonth ?? getMonth(value[0] ?? bounds.minDate));
-  const [isRefused, setIsRefused] = useState(false);
+  const [refusal, setRefusal] = useState(null);
   const { dateFrom, dateTo } = getMonthRange(month);
   const firstSelectableDate = dateFrom > bounds.minDate ? dateFrom : bounds.minDate;
 
   function changeSelection(selection) {
     const isTooLarge = selection.length > maxCount;
-    setIsRefused(isTooLarge);
+    setRefusal(isTooLarge ? { reason: 'TOO_MANY_DATES', max: maxCount } : null);
     if (!isTooLarge) {
       onChange(selection);
     }
@@ -65,7 +63,11 @@ export function DateSelectionField({ value, onChange, error, getMarks, maxCount 
 
   function toggleWeek(monday) {
     const dates = listWorkdays(monday).filter((date) => findDateError(date, now) === null);
-    changeSelection(toggleDates(value, dates));
+    if (dates.length > 0) {
+      changeSelection(toggleDates(value, dates));
+    } else {
+      setRefusal(findDateError(monday, now));
+    }
   }
 
   function openRepeatSheet(weekday) {
@@ -99,11 +101,7 @@ export function DateSelectionField({ value, onChange, error, getMarks, maxCount 
       />
       <CalendarLegend marks={listLegendMarks(t, listDates(dateFrom, dateTo).flatMap(getDayMarks))} />
       <Row gap="lg">
-        <FieldFrame
-          error={isRefused ? formatReason({ reason: 'TOO_MANY_DATES', max: maxCount }) : error}
-          hint={t('dateSelection.hint')}
-          fills
-        />
+        <FieldFrame error={refusal ? formatReason(refusal) : error} hint={t('dateSelection.hint')} fills />
         <Button
           variant="link"
           label={t('common.clear')}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout.js';
 import { CORNER_RADIUS, SPACE } from '../lib/design/dimensions.js';
 import { SHIFT_TYPE_STYLES } from '../lib/design/shiftStyles.js';
 import { useAppearance } from '../providers/AppearanceProvider.js';
@@ -15,17 +16,18 @@ export function ShiftTypeStripe({ type }) {
 
 /**
  * The striped card of a shift, series or roster entry. `shift` needs `type`, `start` and `end`. The last line
- * holds `badges`, then either `trailing` content or an `action` button. `timesLabel` replaces the times.
+ * holds `badges`, then `trailing` text, an `indicator` icon or an `action` button. `timesLabel` replaces the times.
  * Other props go to the `Card`.
  */
-export function ShiftCard({ shift, title, detail, timesLabel, badges, trailing, action, ...cardProps }) {
+export function ShiftCard({ shift, title, detail, timesLabel, badges, trailing, indicator, action, ...cardProps }) {
   const [actionWidth, setActionWidth] = useState(0);
+  const isCompact = useIsCompactLayout();
   return (
     <View>
       <Card style={styles.card} {...cardProps}>
         <ShiftTypeStripe type={shift.type} />
         <Column gap="xs" fills>
-          <Row justify="space-between" align="flex-start">
+          <Row justify="space-between" align="flex-start" wraps={isCompact} style={styles.heading}>
             <Text variant="rowTitle">{title}</Text>
             {timesLabel ? (
               <Text variant="strong">{timesLabel}</Text>
@@ -34,12 +36,13 @@ export function ShiftCard({ shift, title, detail, timesLabel, badges, trailing, 
             )}
           </Row>
           <Text variant="detail">{detail}</Text>
-          <Row justify="space-between" wraps style={action && { paddingRight: actionWidth }}>
-            <Row wraps style={styles.badges}>
+          <Row style={action && { paddingRight: actionWidth }}>
+            <Row wraps fills style={styles.badges}>
               <ShiftTypeBadge type={shift.type} />
               {badges}
+              {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
             </Row>
-            {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+            {indicator}
           </Row>
         </Column>
       </Card>
@@ -56,7 +59,8 @@ export function ShiftCard({ shift, title, detail, timesLabel, badges, trailing, 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: SPACE.md },
   stripe: { width: 4, alignSelf: 'stretch', borderRadius: CORNER_RADIUS.pill },
-  badges: { flexShrink: 1, gap: 6 },
+  heading: { rowGap: 0 },
+  badges: { gap: 6 },
   trailing: { maxWidth: '100%', marginLeft: 'auto' },
   action: { position: 'absolute', right: SPACE.md, bottom: SPACE.xs },
 });

@@ -1,11 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { groupByKey } from '../functions/domain/arrays.js';
-import { getWeekStart } from '../functions/domain/dates.js';
+import { getMonth, getWeekStart } from '../functions/domain/dates.js';
 import { FIXED_CELL_FONT_SCALE, SPACE } from '../lib/design/dimensions.js';
-import { formatDate } from '../lib/format/dates.js';
+import { formatDate, formatDateTitle, formatWeekdayLetters } from '../lib/format/dates.js';
 import { useAppearance } from '../providers/AppearanceProvider.js';
-import { Row, Text } from './ui/index.js';
+import { Column, Row, Text } from './ui/index.js';
+
+// Two working weeks fill one line of a card. The reserved width is that of the gutters, padding and gaps.
+const TILES_PER_LINE = 10;
+const RESERVED_LINE_WIDTH = 100;
+const MAX_TILE_WIDTH = 34;
 
 function getStylesByState({ colors, tones }) {
   const chosen = { textColor: colors.onSolid, backgroundColor: colors.chosen, borderColor: colors.chosen };
@@ -25,10 +30,11 @@ function getStylesByState({ colors, tones }) {
 function DayTile({ date, state }) {
   const { textColor, ...stateStyle } = getStylesByState(useAppearance())[state];
   const textProps = { color: textColor, maxFontSizeMultiplier: FIXED_CELL_FONT_SCALE };
+  const minWidth = Math.min((useWindowDimensions().width - RESERVED_LINE_WIDTH) / TILES_PER_LINE, MAX_TILE_WIDTH);
   return (
-    <View style={[styles.tile, stateStyle]}>
+    <View style={[styles.tile, stateStyle, { minWidth }]}>
       <Text variant="small" {...textProps}>
-        {formatDate(date, 'shortWeekday').slice(0, 2)}
+        {formatWeekdayLetters(date)}
       </Text>
       <Text variant="badge" {...textProps}>
         {formatDate(date, 'day')}
@@ -37,15 +43,11 @@ function DayTile({ date, state }) {
   );
 }
 
-/**
- * One tile per shift, grouped by week. `getState(shift)` returns chosen, chosenPartial, available, partial or
- * unavailable. The tiles are hidden from screen readers, so the surrounding row must summarise them.
- */
-export function ShiftDayTiles({ shifts, getState }) {
-  const weeks = [...groupByKey(shifts, (shift) => getWeekStart(shift.date))];
+function WeekTiles({ shifts, getState }) {
+  const shiftsByWeek = groupByKey(shifts, (shift) => getWeekStart(shift.date));
   return (
-    <Row wraps aria-hidden>
-      {weeks.map(([monday, weekShifts]) => (
+    <Row wraps>
+      {[...shiftsByWeek].map(([monday, weekShifts]) => (
         <Row key={monday} wraps style={styles.week}>
           {weekShifts.map((shift) => (
             <DayTile key={shift.id} date={shift.date} state={getState(shift)} />
@@ -56,7 +58,25 @@ export function ShiftDayTiles({ shifts, getState }) {
   );
 }
 
+/**
+ * One tile per shift, by month and week. `getState(shift)` returns chosen, chosenPartial, available, partial or
+ * unavailable. The tiles are hidden from screen readers, so the surrounding row must summarise them.
+ */
+export function ShiftDayTiles({ shifts, getState }) {
+  const shiftsByMonth = groupByKey(shifts, (shift) => getMonth(shift.date));
+  return (
+    <Column gap="sm" aria-hidden>
+      {[...shiftsByMonth].map(([month, monthShifts]) => (
+        <Column key={month} gap="xs">
+          {shiftsByMonth.size > 1 && <Text variant="caption">{formatDateTitle(month, 'month')}</Text>}
+          <WeekTiles shifts={monthShifts} getState={getState} />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   week: { gap: 3, maxWidth: '100%' },
-  tile: { minWidth: 29, alignItems: 'center', paddingVertical: 5, borderWidth: 1, borderRadius: SPACE.sm },
+  tile: { alignItems: 'center', paddingVertical: 5, borderWidth: 1, borderRadius: SPACE.sm },
 });

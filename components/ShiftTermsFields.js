@@ -1,23 +1,29 @@
 import { useTranslation } from 'react-i18next';
 
+import { useNextField } from '../hooks/useNextField.js';
 import { TextField } from './ui/index.js';
 
-/** The `rateText` and `notes` of `form`. `mixedFields` names those that differ between the edited shifts. */
-export function ShiftTermsFields({ form, mixedFields = [] }) {
+/** The `rateText` and `notes` of `form`. The optional `getFieldProps(name)` overrides the props of each. */
+export function ShiftTermsFields({ form, getFieldProps }) {
   const { t } = useTranslation();
+  const [notesRef, rateProps] = useNextField();
+
   return (
     <>
       <TextField
         {...form.bindField('rateText')}
+        {...rateProps}
         label={t('newShift.rate')}
-        placeholder={mixedFields.includes('rateText') ? t('editShifts.mixed') : t('newShift.ratePlaceholder')}
-        returnKeyType="done"
+        placeholder={t('newShift.ratePlaceholder')}
+        {...getFieldProps?.('rateText')}
       />
       <TextField
         {...form.bindField('notes')}
+        ref={notesRef}
         label={t('newShift.notes')}
-        placeholder={mixedFields.includes('notes') ? t('editShifts.mixed') : t('newShift.notesPlaceholder')}
+        placeholder={t('newShift.notesPlaceholder')}
         multiline
+        {...getFieldProps?.('notes')}
       />
     </>
   );

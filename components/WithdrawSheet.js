@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useWithdrawResponses } from '../hooks/ownResponses.js';
 import { formatShiftSpan } from '../lib/format/shifts.js';
-import { useShiftResultReport } from './SkippedShiftsSheet.js';
+import { useShiftResultReport } from './useShiftResultReport.js';
 import { ConfirmSheet } from './ui/index.js';
 
 /** Withdraws the user's responses to `shifts`. */

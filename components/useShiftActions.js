@@ -9,18 +9,27 @@ import { EditShiftsSheet } from './EditShiftsSheet.js';
 import { UndoMatchSheet } from './UndoMatchSheet.js';
 
 /** Returns what the poster or a coordinator can do with `shift` in its current status, as `MenuSheet` items. */
-export function useShiftActions(shift) {
+export function useShiftActions(shift, { includesEdit = true } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openSheet } = useSheets();
   const status = getEffectiveStatus(shift, useNow());
 
   const actions = [
-    status === 'open' && {
-      icon: 'edit-2',
-      title: t('editShifts.title', { count: 1 }),
-      onPress: () => openSheet(EditShiftsSheet, { shifts: [shift] }),
-    },
+    status === 'open' &&
+      shift.responseCount > 0 && {
+        icon: 'user-plus',
+        tone: 'info',
+        title: t('shiftActions.findLocums'),
+        detail: t('shiftActions.findLocumsHint'),
+        onPress: () => navigation.navigate('AvailableLocums', { shiftId: shift.id }),
+      },
+    status === 'open' &&
+      includesEdit && {
+        icon: 'edit-2',
+        title: t('editShifts.title', { count: 1 }),
+        onPress: () => openSheet(EditShiftsSheet, { shifts: [shift] }),
+      },
     !shift.organisationId && {
       icon: 'copy',
       title: t('shiftActions.copy'),

@@ -36,7 +36,7 @@ export function AwaitingVerificationScreen({ navigation }) {
         </Text>
         <DecisionReason reason={account.rejectReason} />
         <VerificationSteps account={account} />
-        {account.status === 'pending' && <PushHint />}
+        {account.status === 'pending' && <PushHint promptMessage={t('verification.pushPrompt')} />}
         <SectionTitle title={t('verification.meanwhile')} />
         <ListCard>
           <ListRow

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, FieldFrame, Icon, ListCard, ListRow, Row, Text, TextField } from '../../components/ui/index.js';
+import { PrivacyNote } from '../../components/PrivacyNote.js';
+import { Column, FieldFrame, Icon, ListCard, ListRow, Row, TextField } from '../../components/ui/index.js';
 import { findPlaceByPostcode, startsWithPostcode } from '../../functions/domain/places.js';
 import { GP_ROLES } from '../../functions/domain/users.js';
 import { useNextField } from '../../hooks/useNextField.js';
@@ -69,10 +70,7 @@ export function PracticeStep({ form, onDone }) {
             <ListRow icon="map-pin" tone="success" title={place.placeName} detail={t('register.placeDetail')} />
           </ListCard>
         )}
-        <Row>
-          <Icon name="lock" size={16} color="secondaryText" />
-          <Text variant="detail">{t('register.addressPrivacy')}</Text>
-        </Row>
+        <PrivacyNote text={t('register.addressPrivacy')} />
       </Column>
     </>
   );

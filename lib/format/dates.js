@@ -1,9 +1,10 @@
 import { getToday, getWallClock, HOUR_MS, MINUTE_MS } from '../../functions/domain/amsterdamTime.js';
+import { removeDuplicates } from '../../functions/domain/arrays.js';
 import { formatLocalisedDate } from '../../functions/domain/dateFormats.js';
 import { countDaysBetween, getMonth } from '../../functions/domain/dates.js';
 import { isOvernight } from '../../functions/domain/periods.js';
 import { i18n } from '../i18n/index.js';
-import { capitaliseText } from './text.js';
+import { capitaliseText, formatList } from './text.js';
 
 const STYLES_WITH_IMPLIED_YEAR = ['shortDate', 'longDate', 'dayMonth'];
 
@@ -20,6 +21,11 @@ export function formatDateTitle(date, style = 'longDate') {
   return capitaliseText(formatDate(date, style));
 }
 
+/** `ma` or `Mo`, for a narrow cell */
+export function formatWeekdayLetters(date) {
+  return formatDate(date, 'shortWeekday').slice(0, 2);
+}
+
 /** `vandaag`, `gisteren` or `ma 8 feb` */
 export function formatRelativeDate(date, today) {
   if (date === today) {
@@ -28,14 +34,23 @@ export function formatRelativeDate(date, today) {
   return countDaysBetween(date, today) === 1 ? i18n.t('format.yesterday') : formatDate(date);
 }
 
+function formatDatePair(dateFrom, dateTo) {
+  const fromStyle = getMonth(dateFrom) === getMonth(dateTo) ? 'day' : 'dayMonth';
+  return [formatDate(dateFrom, fromStyle), formatDate(dateTo, 'dayMonth')];
+}
+
 /** `8 t/m 19 februari` */
 export function formatDateRange(dateFrom, dateTo) {
-  const to = formatDate(dateTo, 'dayMonth');
-  if (dateFrom === dateTo) {
-    return to;
-  }
-  const from = formatDate(dateFrom, getMonth(dateFrom) === getMonth(dateTo) ? 'day' : 'dayMonth');
-  return i18n.t('format.dateRange', { from, to });
+  const [from, to] = formatDatePair(dateFrom, dateTo);
+  return dateFrom === dateTo ? to : i18n.t('format.dateRange', { from, to });
+}
+
+/** `8 en 19 februari` for two dates, and their range for more */
+export function formatDateSpan(dates) {
+  const sortedDates = removeDuplicates(dates).sort();
+  return sortedDates.length === 2
+    ? formatList(formatDatePair(...sortedDates))
+    : formatDateRange(sortedDates[0], sortedDates.at(-1));
 }
 
 /** `08:00–17:00`, or `23:00–08:00 +1` */

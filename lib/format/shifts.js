@@ -1,16 +1,15 @@
 import { getEndInstant, getStartInstant } from '../../functions/domain/periods.js';
 import { i18n } from '../i18n/index.js';
-import { formatDate, formatDateRange, formatTimeRange } from './dates.js';
+import { formatDate, formatDateSpan, formatTimeRange } from './dates.js';
 import { formatList, joinDetails } from './text.js';
 
 const MAX_LISTED_DATE_COUNT = 4;
 
 /** `ma 8 feb · 08:00–17:00` for one shift, and `8 t/m 19 februari` for several. */
 export function formatShiftSpan(shifts) {
-  const dates = shifts.map((shift) => shift.date).sort();
   return shifts.length === 1
-    ? joinDetails(formatDate(dates[0]), formatTimeRange(shifts[0]))
-    : formatDateRange(dates[0], dates.at(-1));
+    ? joinDetails(formatDate(shifts[0].date), formatTimeRange(shifts[0]))
+    : formatDateSpan(shifts.map((shift) => shift.date));
 }
 
 /** `maandag 8 februari`, `ma 8 feb en di 9 feb`, or the first three dates and the number of others. */

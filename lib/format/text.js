@@ -16,8 +16,10 @@ export function formatList(items) {
     : i18n.t('format.list', { head: items.slice(0, -1).join(', '), last: items.at(-1) });
 }
 
+/** A name that starts with initials or a title, as in `M.J. de Vries`, is returned whole. */
 export function getFirstName(name) {
-  return name.split(/\s+/)[0];
+  const [firstWord] = name.split(/\s+/);
+  return firstWord.includes('.') ? name : firstWord;
 }
 
 export function getInitials(name) {

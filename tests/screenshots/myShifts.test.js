@@ -50,7 +50,7 @@ defineScene('MyShifts-longPress', {
   expectedText: '1 geselecteerd',
 });
 // Both shifts are skipped, so nothing is saved: one follows the roster, and the other would end before it starts.
-defineScene('SkippedShiftsSheet', {
+defineScene('SkippedItemsSheet', {
   ...POSTED_SCENE,
   prepare: async (page) => {
     await clickButton(page, 'Selecteren');

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarLegend } from '../../../components/CalendarLegend.js';
 import {
   Button,
+  Column,
   InlineAlert,
   ListCard,
   ListRow,
@@ -12,9 +13,10 @@ import {
   StatPanel,
   VirtualList,
 } from '../../../components/ui/index.js';
-import { getMonth } from '../../../functions/domain/dates.js';
-import { sumDurationMinutes } from '../../../functions/domain/periods.js';
+import { getMonth, getMonthRange, listDates } from '../../../functions/domain/dates.js';
+import { hasEnded, sumDurationMinutes } from '../../../functions/domain/periods.js';
 import { useOwnMemberships } from '../../../hooks/ownMemberships.js';
+import { useNow } from '../../../hooks/useNow.js';
 import { formatDateTitle } from '../../../lib/format/dates.js';
 import { formatHourCount } from '../../../lib/format/numbers.js';
 import { joinDetails } from '../../../lib/format/text.js';
@@ -36,34 +38,51 @@ function AgendaStats({ month, monthBookings, agenda }) {
   return <StatPanel stats={agenda.hasHistory ? stats : stats.map(({ label }) => ({ label, value: UNKNOWN_VALUE }))} />;
 }
 
-/** The calendar of `month`, above the bookings of that month or of the tapped date. */
-export function AgendaMonth({ query, month, onMonthChange }) {
+/** Puts upcoming work first, and a heading above the ended work that follows it. */
+function buildBookingItems(bookings, now) {
+  const endedBookings = bookings.filter((booking) => hasEnded(booking, now));
+  const upcomingBookings = bookings.filter((booking) => !hasEnded(booking, now));
+  return endedBookings.length > 0 && upcomingBookings.length > 0
+    ? [...upcomingBookings, { id: 'ended', itemType: 'heading' }, ...endedBookings]
+    : bookings;
+}
+
+/** The calendar of `month`, above the bookings of that month or of `selectedDate`. */
+export function AgendaMonth({ query, month, selectedDate, onMonthChange, onDateChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: memberships = [] } = useOwnMemberships();
-  const [tappedDate, setTappedDate] = useState(null);
+  const now = useNow();
   const agenda = query.data;
-  const selectedDate = tappedDate?.startsWith(month) ? tappedDate : null;
+  const { dateFrom, dateTo } = getMonthRange(month);
+  const getMarks = (date) => listAgendaMarks(t, agenda, date);
   const monthBookings = agenda.bookings.filter((booking) => getMonth(booking.date) === month);
+  const listedBookings = monthBookings.filter((booking) => !selectedDate || booking.date === selectedDate);
   const availabilityDay = agenda.availabilityDays.find((day) => day.date === selectedDate);
 
-  function renderBooking(booking) {
-    const membership = memberships.find(({ orgId }) => orgId === booking.orgId);
-    return <BookingCard booking={booking} organisationName={membership?.orgName} />;
+  function renderItem(item) {
+    if (item.itemType === 'heading') {
+      return <SectionTitle title={t('myShifts.worked')} />;
+    }
+    const membership = memberships.find(({ orgId }) => orgId === item.orgId);
+    return <BookingCard booking={item} organisationName={membership?.orgName} />;
   }
 
   const header = (
     <>
-      <MonthCalendar
-        month={month}
-        onMonthChange={onMonthChange}
-        selectedDates={[selectedDate]}
-        getMarks={(date) => listAgendaMarks(t, agenda, date)}
-        onDayPress={(date) => setTappedDate(date === selectedDate ? null : date)}
-      />
+      <Column gap="xs">
+        <MonthCalendar
+          month={month}
+          onMonthChange={onMonthChange}
+          selectedDates={[selectedDate]}
+          getMarks={getMarks}
+          onDayPress={(date) => onDateChange(date === selectedDate ? null : date)}
+        />
+        <CalendarLegend marks={listDates(dateFrom, dateTo).flatMap(getMarks)} />
+      </Column>
       <AgendaStats month={month} monthBookings={monthBookings} agenda={agenda} />
       <SectionTitle title={selectedDate ? formatDateTitle(selectedDate) : t('agenda.monthTitle', { month })}>
-        {selectedDate && <Button variant="link" label={t('agenda.wholeMonth')} onPress={() => setTappedDate(null)} />}
+        {selectedDate && <Button variant="link" label={t('agenda.wholeMonth')} onPress={() => onDateChange(null)} />}
       </SectionTitle>
       {availabilityDay && (
         <InlineAlert
@@ -89,8 +108,8 @@ export function AgendaMonth({ query, month, onMonthChange }) {
   );
   return (
     <VirtualList
-      items={monthBookings.filter((booking) => !selectedDate || booking.date === selectedDate)}
-      renderItem={renderBooking}
+      items={buildBookingItems(listedBookings, now)}
+      renderItem={renderItem}
       query={query}
       header={header}
       empty={empty}

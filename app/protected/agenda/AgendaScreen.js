@@ -26,18 +26,28 @@ const SKELETON = (
 export function AgendaScreen({ navigation }) {
   const { t } = useTranslation();
   const [month, setMonth] = useState(getMonth(useToday()));
+  const [tappedDate, setTappedDate] = useState(null);
+  const selectedDate = tappedDate?.startsWith(month) ? tappedDate : null;
   const query = useAgenda(month.slice(0, 4));
 
   return (
     <Screen header={<StackHeader overline={t('tabs.MyShifts')} title={t('agenda.title')} />} query={query}>
       <QueryView query={query} skeleton={SKELETON}>
-        {() => <AgendaMonth query={query} month={month} onMonthChange={setMonth} />}
+        {() => (
+          <AgendaMonth
+            query={query}
+            month={month}
+            selectedDate={selectedDate}
+            onMonthChange={setMonth}
+            onDateChange={setTappedDate}
+          />
+        )}
       </QueryView>
       <ActionBar>
         <Button
           icon="check-circle"
           label={t('availability.open')}
-          onPress={() => navigation.navigate('Availability', { month })}
+          onPress={() => navigation.navigate('Availability', { month, date: selectedDate })}
           requiresNetwork
           fills
         />

@@ -3,12 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { DateSelectionField } from '../../../components/DateSelectionField.js';
 import {
   ActionBar,
-  Chip,
-  ChipGroup,
   DiscardGuard,
   FieldFrame,
-  ListCard,
-  ListRow,
   Screen,
   ScrollContent,
   SegmentedControl,
@@ -16,60 +12,17 @@ import {
   StackHeader,
   SubmitButton,
 } from '../../../components/ui/index.js';
-import { toggleItem } from '../../../functions/domain/arrays.js';
-import { DAY_PARTS } from '../../../functions/domain/availability.js';
 import { isValidDate } from '../../../functions/domain/dates.js';
 import { availabilitySchema } from '../../../functions/domain/schemas/availability.js';
-import { useAccount } from '../../../hooks/account.js';
 import { useAvailabilityDays, useSaveAvailability } from '../../../hooks/availability.js';
 import { useUpcomingWork } from '../../../hooks/bookings.js';
 import { useForm } from '../../../hooks/useForm.js';
 import { useToday } from '../../../hooks/useNow.js';
-import { useSheets } from '../../../providers/SheetProvider.js';
 import { listAgendaMarks } from './agendaMarks.js';
-import { FindabilitySheet } from './FindabilitySheet.js';
+import { DayPartsField } from './DayPartsField.js';
+import { FindabilityCard } from './FindabilityCard.js';
 
-const DAY_PART_ICONS = { day: 'sun', evening: 'sunset', night: 'moon' };
-
-function DayPartsField({ value, onChange, error }) {
-  const { t } = useTranslation();
-  return (
-    <FieldFrame error={error}>
-      <ChipGroup>
-        {DAY_PARTS.map((dayPart) => (
-          <Chip
-            key={dayPart}
-            role="checkbox"
-            icon={DAY_PART_ICONS[dayPart]}
-            label={t(`availability.dayParts.${dayPart}`)}
-            isSelected={value.includes(dayPart)}
-            onPress={() => onChange(toggleItem(value, dayPart))}
-          />
-        ))}
-      </ChipGroup>
-    </FieldFrame>
-  );
-}
-
-function FindabilityCard() {
-  const { t } = useTranslation();
-  const { openSheet } = useSheets();
-  const { settings, homePlace } = useAccount();
-  const rowProps = settings.isFindable
-    ? {
-        icon: 'eye',
-        tone: 'success',
-        title: t('findability.on'),
-        detail: t('findability.onDetail', { radiusKm: settings.travelRadiusKm, placeName: homePlace }),
-      }
-    : { icon: 'eye-off', title: t('findability.off'), detail: t('findability.offDetail') };
-  return (
-    <ListCard>
-      <ListRow {...rowProps} onPress={() => openSheet(FindabilitySheet)} />
-    </ListCard>
-  );
-}
-
+/** Takes the optional params `month`, to open on, and `date`, to start with selected. */
 export function AvailabilityScreen({ route }) {
   const { t } = useTranslation();
   const { data: bookings = [] } = useUpcomingWork();
@@ -78,12 +31,15 @@ export function AvailabilityScreen({ route }) {
   const today = useToday();
   const monthStart = `${route.params?.month}-01`;
   const initialMonth = isValidDate(monthStart) && monthStart > today ? route.params.month : undefined;
+  const requestedDate = route.params?.date ?? '';
+  const initialDates = isValidDate(requestedDate) && requestedDate >= today ? [requestedDate] : [];
   const form = useForm({
-    initialValues: { dates: [], status: 'available', dayParts: ['day'] },
+    initialValues: { dates: initialDates, status: 'available', dayParts: ['day'] },
     schema: availabilitySchema,
     onSubmit: (values) => save.mutate(values, { onSuccess: () => confirmSave(values) }),
   });
   const { dates, status } = form.values;
+  const submitLabel = t(status ? 'availability.submit' : 'availability.submitClear', { count: dates.length });
   const statusOptions = [
     { value: 'available', label: t('availability.statuses.available') },
     { value: 'busy', label: t('availability.statuses.busy') },
@@ -92,15 +48,15 @@ export function AvailabilityScreen({ route }) {
 
   // The screen stays open, because marking usually takes several rounds.
   function confirmSave(values) {
-    showSuccessToast(t('availability.saved', { count: values.dates.length }));
+    showSuccessToast(t(values.status ? 'availability.saved' : 'availability.cleared', { count: values.dates.length }));
     form.resetForm({ values: { ...values, dates: [] } });
   }
 
   return (
     <Screen header={<StackHeader overline={t('agenda.title')} title={t('availability.title')} />}>
-      <DiscardGuard hasChanges={dates.length > 0} />
+      <DiscardGuard hasChanges={form.dirty && dates.length > 0} />
       <ScrollContent>
-        <FindabilityCard />
+        <FindabilityCard hasAvailableDays={availabilityDays.some((day) => day.status === 'available')} />
         <SegmentedControl options={statusOptions} {...form.bindField('status')} />
         {status === 'available' ? (
           <DayPartsField {...form.bindField('dayParts')} />
@@ -115,7 +71,7 @@ export function AvailabilityScreen({ route }) {
       </ScrollContent>
       <ActionBar error={save.error}>
         <SubmitButton
-          label={dates.length > 0 ? t('availability.submit', { count: dates.length }) : t('common.save')}
+          label={dates.length > 0 ? submitLabel : t('common.save')}
           mutation={save}
           onPress={form.submitForm}
         />

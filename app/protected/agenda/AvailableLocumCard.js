@@ -3,33 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ShiftDayTiles } from '../../../components/ShiftDayTiles.js';
-import {
-  Avatar,
-  Card,
-  Column,
-  ErrorAlert,
-  InlineAlert,
-  ListRow,
-  showSuccessToast,
-  SubmitButton,
-} from '../../../components/ui/index.js';
-import { useInviteLocum } from '../../../hooks/availability.js';
+import { Avatar, Button, Card, Column, InlineAlert, ListRow } from '../../../components/ui/index.js';
 import { joinDetails } from '../../../lib/format/text.js';
+import { AskLocumButton } from './AskLocumButton.js';
 
-export function AvailableLocumCard({ locum, shifts }) {
+/** `responses` are the `sent` ones to `shifts`. A locum who responded to all that they can cover is not asked. */
+export function AvailableLocumCard({ locum, shifts, responses }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const invite = useInviteLocum();
   const { id: userId, name, shiftIds } = locum;
-  const isAsked = locum.isAsked || invite.isSuccess;
   const isSeries = shifts.length > 1;
-  const dayCount = isSeries && t('availableLocums.dayCount', { covered: shiftIds.length, total: shifts.length });
+  const summary = isSeries
+    ? t('myShifts.seriesPart', { dayCount: shiftIds.length, size: shifts.length })
+    : t(`roles.${locum.role}`);
+  const hasResponded = shiftIds.every((shiftId) =>
+    responses.some((response) => response.userId === userId && response.shiftId === shiftId),
+  );
 
-  function askLocum() {
-    invite.mutate(
-      { userId, shiftIds },
-      { onSuccess: () => showSuccessToast(t('availableLocums.askedName', { name })) },
-    );
+  function openResponses() {
+    navigation.navigate(isSeries ? 'SeriesPlan' : 'Responses', { shiftId: shiftIds[0] }, { pop: true });
   }
 
   return (
@@ -37,7 +29,7 @@ export function AvailableLocumCard({ locum, shifts }) {
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        detail={joinDetails(locum.placeName, dayCount || t(`roles.${locum.role}`))}
+        detail={joinDetails(locum.placeName, summary)}
         onPress={() => navigation.navigate('Colleague', { userId })}
       />
       <Column gap="md">
@@ -47,19 +39,15 @@ export function AvailableLocumCard({ locum, shifts }) {
             getState={(shift) => (shiftIds.includes(shift.id) ? 'available' : 'unavailable')}
           />
         )}
-        {isAsked ? (
-          <InlineAlert tone="info" icon="send" message={t('availableLocums.asked')} />
+        {hasResponded ? (
+          <InlineAlert
+            tone="success"
+            message={t('availableLocums.responded')}
+            action={<Button variant="link" label={t('common.view')} onPress={openResponses} />}
+          />
         ) : (
-          <>
-            <ErrorAlert error={invite.error} />
-            <SubmitButton
-              variant={locum.hasWorkedBefore ? 'primary' : 'tinted'}
-              icon="send"
-              label={t('availableLocums.ask')}
-              mutation={invite}
-              onPress={askLocum}
-            />
-          </>
+          // The key keeps a recycled row from showing the previous locum's request.
+          <AskLocumButton key={userId} locum={locum} />
         )}
       </Column>
     </Card>

@@ -11,8 +11,9 @@ import {
   UnavailableView,
   VirtualList,
 } from '../../../components/ui/index.js';
-import { MAX_SERIES_SIZE } from '../../../functions/domain/limits.js';
+import { limitSeries } from '../../../functions/domain/limitSeries.js';
 import { useAvailableLocums } from '../../../hooks/availability.js';
+import { useSeriesResponses } from '../../../hooks/matching.js';
 import { useOpenSeriesShifts, useShift } from '../../../hooks/shifts.js';
 import { formatShiftSpan } from '../../../lib/format/shifts.js';
 import { AvailableLocumCard } from './AvailableLocumCard.js';
@@ -21,8 +22,8 @@ function AvailableLocumList({ shifts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useAvailableLocums(shifts.map((shift) => shift.id));
+  const { data: responses = [] } = useSeriesResponses(shifts[0]);
 
-  // The key keeps a recycled row from showing the previous locum's request.
   function renderLocum(locum, index) {
     const startsSection = locum.hasWorkedBefore !== query.data[index - 1]?.hasWorkedBefore;
     return (
@@ -32,7 +33,7 @@ function AvailableLocumList({ shifts }) {
             title={t(locum.hasWorkedBefore ? 'availableLocums.formerLocums' : 'availableLocums.nearbyLocums')}
           />
         )}
-        <AvailableLocumCard key={locum.id} locum={locum} shifts={shifts} />
+        <AvailableLocumCard locum={locum} shifts={shifts} responses={responses} />
       </>
     );
   }
@@ -47,13 +48,6 @@ function AvailableLocumList({ shifts }) {
       {(locums) => <VirtualList items={locums} renderItem={renderLocum} query={query} empty={empty} />}
     </QueryView>
   );
-}
-
-/** An organisation's series can exceed the limit of one call. Then the shifts from `shiftId` onwards are used. */
-function limitSeries(openShifts, shiftId) {
-  const shiftIndex = openShifts.findIndex((shift) => shift.id === shiftId);
-  const startIndex = Math.max(0, Math.min(shiftIndex, openShifts.length - MAX_SERIES_SIZE));
-  return openShifts.slice(startIndex, startIndex + MAX_SERIES_SIZE);
 }
 
 export function AvailableLocumsScreen({ route }) {

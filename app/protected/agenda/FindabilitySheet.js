@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { RadiusField } from '../../../components/RadiusField.js';
 import { ListCard, ListRow, Sheet, showSuccessToast, SubmitButton, SwitchRow } from '../../../components/ui/index.js';
 import { getCoveringCells } from '../../../functions/domain/geo.js';
+import { findabilitySchema } from '../../../functions/domain/schemas/availability.js';
 import { getHomePlace } from '../../../functions/domain/users.js';
 import { useAccount, useUpdateAccount } from '../../../hooks/account.js';
 import { useRequestPush } from '../../../hooks/push.js';
 import { useForm } from '../../../hooks/useForm.js';
-import { findabilitySchema } from '../../../functions/domain/schemas/availability.js';
 
 export function FindabilitySheet({ onClose }) {
   const { t } = useTranslation();

@@ -4,7 +4,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyView, Icon, Row, ScreenSection, ScrollContent, Text } from '../../../components/ui/index.js';
+import { PrivacyNote } from '../../../components/PrivacyNote.js';
+import { EmptyView, ScreenSection, ScrollContent } from '../../../components/ui/index.js';
 import { getWallClock } from '../../../functions/domain/amsterdamTime.js';
 import { useOutbox } from '../../../hooks/chatOutbox.js';
 import { useRequestPush } from '../../../hooks/push.js';
@@ -14,6 +15,9 @@ import { formatRelativeDate } from '../../../lib/format/dates.js';
 import { Composer } from './Composer.js';
 import { MessageRow } from './MessageRow.js';
 import { useReadMarking } from './useReadMarking.js';
+
+// A new message scrolls into view only near the end, so that it does not move older ones that are being read.
+const CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 100 };
 
 export function Conversation({ thread, messagesQuery, isClosed }) {
   const { t } = useTranslation();
@@ -46,13 +50,11 @@ export function Conversation({ thread, messagesQuery, isClosed }) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
+  // The keyboard covers the home indicator, so the negative offset takes back the composer's own inset.
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.conversation}>
       <ScreenSection>
-        <Row justify="center">
-          <Icon name="lock" size={14} color="secondaryText" />
-          <Text variant="detail">{t('chats.privacyReminder')}</Text>
-        </Row>
+        <PrivacyNote text={t('chats.privacyReminder')} justify="center" />
       </ScreenSection>
       {messages.length === 0 ? (
         <ScrollContent>
@@ -64,7 +66,9 @@ export function Conversation({ thread, messagesQuery, isClosed }) {
           data={messages}
           renderItem={renderMessage}
           onEndReached={messagesQuery.loadMore}
+          maintainVisibleContentPosition={CONTENT_POSITION}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={styles.messages}
           inverted
         />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { RowList } from '../../../components/RowList.js';
 import {
   ActionBar,
   Badge,
@@ -7,13 +8,11 @@ import {
   EmptyView,
   InlineAlert,
   ListCard,
-  ListCardItem,
   QueryView,
   Screen,
   SectionTitle,
   SkeletonRows,
   StackHeader,
-  VirtualList,
 } from '../../../components/ui/index.js';
 import { getInviteStatus } from '../../../functions/domain/invites.js';
 import { MAX_OPEN_INVITE_COUNT } from '../../../functions/domain/limits.js';
@@ -65,17 +64,11 @@ function InviteList({ query }) {
     <EmptyView icon="user-plus" title={t('invites.emptyTitle')} message={t('invites.emptyMessage')} />
   );
 
-  function renderItem(invite, index) {
-    return (
-      <ListCardItem isFirst={index === 0} isLast={index === closedInvites.length - 1}>
-        <InviteRow invite={invite} now={now} />
-      </ListCardItem>
-    );
-  }
+  const renderInvite = (invite) => <InviteRow invite={invite} now={now} />;
 
   return (
     <>
-      <VirtualList items={closedInvites} renderItem={renderItem} query={query} header={header} empty={empty} isJoined />
+      <RowList items={closedInvites} renderRow={renderInvite} query={query} header={header} empty={empty} />
       <ActionBar>
         <Button
           icon="user-plus"

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ChatButton } from '../../../components/ChatButton.js';
 import { CoverageBar } from '../../../components/CoverageBar.js';
-import { Avatar, Button, Card, Column, Row, Text, Touchable } from '../../../components/ui/index.js';
+import { Avatar, Card, Column, Row, Text, Touchable } from '../../../components/ui/index.js';
 import { useWorkedShiftCount } from '../../../hooks/matching.js';
 import { formatTimeAgo, formatTimeRange } from '../../../lib/format/dates.js';
 import { joinDetails } from '../../../lib/format/text.js';
@@ -39,12 +40,11 @@ export function CandidateCard({ candidate, shift, now, children }) {
       {Boolean(message) && <Text>{message}</Text>}
       <Row wraps>
         {userId !== viewerId && (
-          <Button
-            variant="secondary"
-            icon="message-circle"
+          <ChatButton
+            userId={userId}
+            shiftId={shift.id}
             label={t('responses.chat')}
             accessibilityLabel={t('responses.chatWith', { name: userName })}
-            onPress={() => navigation.navigate('Thread', { userId, shiftId: shift.id })}
             fills={!children}
           />
         )}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { ChatButton } from '../../../components/ChatButton.js';
 import {
   ActionBar,
-  Button,
   QueryView,
   Screen,
   ScrollContent,
@@ -17,7 +17,7 @@ import { useSharedShifts } from '../../../hooks/matching.js';
 import { useUserId } from '../../../providers/SessionProvider.js';
 import { ColleagueProfile } from './ColleagueProfile.js';
 
-export function ColleagueScreen({ navigation, route }) {
+export function ColleagueScreen({ route }) {
   const { t } = useTranslation();
   const colleagueId = route.params.userId;
   const isOwnProfile = colleagueId === useUserId();
@@ -44,12 +44,7 @@ export function ColleagueScreen({ navigation, route }) {
             </ScrollContent>
             {!isOwnProfile && (
               <ActionBar>
-                <Button
-                  icon="message-circle"
-                  label={t('shiftDetail.openChat')}
-                  onPress={() => navigation.navigate('Thread', { userId: colleagueId })}
-                  fills
-                />
+                <ChatButton userId={colleagueId} isPrimary />
               </ActionBar>
             )}
           </>

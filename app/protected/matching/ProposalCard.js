@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, InlineAlert, Text } from '../../../components/ui/index.js';
@@ -12,6 +13,19 @@ function formatHeadline(t, { dayCount, size, locumCount }) {
   const days =
     dayCount === size ? t('seriesPlan.allDays', { count: size }) : t('myShifts.seriesPart', { dayCount, size });
   return t('seriesPlan.headline', { days, locums: t('seriesPlan.locumCount', { count: locumCount }) });
+}
+
+function UncoveredShiftsAlert({ shifts }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openLocums = () => navigation.navigate('AvailableLocums', { shiftId: shifts[0].id });
+  return (
+    <InlineAlert
+      tone="warning"
+      message={t('seriesPlan.staysOpen', { count: shifts.length, dates: capitaliseText(formatShiftDates(shifts)) })}
+      action={<Button variant="link" label={t('shiftActions.findLocums')} onPress={openLocums} />}
+    />
+  );
 }
 
 /** `seriesPlan` comes from `useSeriesPlan`. */
@@ -33,15 +47,7 @@ export function ProposalCard({ shifts, seriesPlan: { plan, locums, isEdited, res
       {plannedLocums.map((locum) => (
         <PlanLocumRow key={locum.id} locum={locum} shifts={shifts} onPress={onLocumPress} />
       ))}
-      {openShifts.length > 0 && (
-        <InlineAlert
-          tone="warning"
-          message={t('seriesPlan.staysOpen', {
-            count: openShifts.length,
-            dates: capitaliseText(formatShiftDates(openShifts)),
-          })}
-        />
-      )}
+      {openShifts.length > 0 && <UncoveredShiftsAlert shifts={openShifts} />}
       {isEdited && <Button variant="link" icon="rotate-ccw" label={t('seriesPlan.reset')} onPress={resetPlan} />}
     </Card>
   );

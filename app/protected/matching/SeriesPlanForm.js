@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShiftResultReport } from '../../../components/SkippedShiftsSheet.js';
+import { useShiftResultReport } from '../../../components/useShiftResultReport.js';
 import {
   ActionBar,
   Card,
@@ -13,6 +13,7 @@ import {
   VirtualList,
 } from '../../../components/ui/index.js';
 import { useMatchResponses } from '../../../hooks/matching.js';
+import { isRetryableError } from '../../../lib/api/errors.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { LocumDatesSheet } from './LocumDatesSheet.js';
 import { NoResponsesView } from './NoResponsesView.js';
@@ -72,11 +73,18 @@ export function SeriesPlanForm({ series }) {
     }
   }
 
+  /** After a lost reply the plan stays as submitted, so that Retry repeats it instead of matching what is left. */
+  function handleError(error) {
+    if (!isRetryableError(error)) {
+      setSubmittedSeries(null);
+    }
+  }
+
   function confirmPlan() {
     setSubmittedSeries({ shifts, responses });
     match.mutate(
       { responseIds: plan.map((candidate) => candidate.id), repostRemainder },
-      { onSuccess: handleSuccess, onError: () => setSubmittedSeries(null) },
+      { onSuccess: handleSuccess, onError: handleError },
     );
   }
 

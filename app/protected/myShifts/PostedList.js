@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, EmptyView, SectionTitle, StatPanel } from '../../../components/ui/index.js';
 import { getEffectiveStatus } from '../../../functions/domain/shifts.js';
 import { usePostedHistory } from '../../../hooks/postedShifts.js';
+import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { SHIFT_STATUS_TONES } from '../../../lib/design/shiftStyles.js';
 import { buildSectionItems, mergeWithHistory } from './buildSectionItems.js';
@@ -29,6 +30,7 @@ export function PostedList({ shifts, expansion, onSelect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  const isOnline = useIsOnline();
   const historyQuery = usePostedHistory();
   const getSection = (shift) => getEffectiveStatus(shift, now);
   const items = buildSectionItems(mergeWithHistory(shifts, historyQuery.data), { sections: SECTIONS, getSection });
@@ -37,7 +39,8 @@ export function PostedList({ shifts, expansion, onSelect }) {
 
   function openShift(shift) {
     const hasCandidates = getSection(shift) === 'open' && shift.responseCount > 0;
-    navigation.navigate(hasCandidates ? 'Responses' : 'ShiftDetail', { shiftId: shift.id });
+    // Responses are not stored on the phone.
+    navigation.navigate(hasCandidates && isOnline ? 'Responses' : 'ShiftDetail', { shiftId: shift.id });
   }
 
   function renderHeading({ section, count }, hasSelectButton) {

@@ -6,11 +6,12 @@ import { ShiftCard } from '../../../components/ShiftCard.js';
 import { Badge, Button } from '../../../components/ui/index.js';
 import { useAddToCalendar } from '../../../components/useAddToCalendar.js';
 import { WithdrawSheet } from '../../../components/WithdrawSheet.js';
-import { formatDateTitle } from '../../../lib/format/dates.js';
+import { formatDateTitle, formatTimeRange } from '../../../lib/format/dates.js';
 import { joinDetails } from '../../../lib/format/text.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { SeriesCard } from './SeriesCard.js';
 
+/** It has state, so in a recycled row it needs a `key`. */
 function CalendarButton({ shifts, ...buttonProps }) {
   const { t } = useTranslation();
   const calendar = useAddToCalendar();
@@ -25,10 +26,19 @@ function CalendarButton({ shifts, ...buttonProps }) {
 }
 
 /** A response that is still `sent` when its shift ends is declined by the nightly job, and shown so at once. */
-function OutcomeBadge({ status, section }) {
+function OutcomeBadge({ shift: { responseStatus: status, partialPeriod }, section }) {
   const { t } = useTranslation();
   if (section === 'past' && status === 'matched') {
     return <Badge tone="success" icon="check" label={t('myShifts.worked')} />;
+  }
+  if (section === 'sent' && partialPeriod) {
+    return (
+      <Badge
+        tone="warning"
+        icon="send"
+        label={t('myShifts.partialResponse', { times: formatTimeRange(partialPeriod) })}
+      />
+    );
   }
   return <ResponseStatusBadge status={section === 'past' && status === 'sent' ? 'declined' : status} />;
 }
@@ -41,8 +51,8 @@ export function RespondedShiftCard({ shift, section }) {
       shift={shift}
       title={formatDateTitle(shift.date)}
       detail={joinDetails(shift.practiceName, shift.placeName)}
-      badges={!isMatched && <OutcomeBadge status={shift.responseStatus} section={section} />}
-      action={isMatched && <CalendarButton variant="link" shifts={[shift]} />}
+      badges={!isMatched && <OutcomeBadge shift={shift} section={section} />}
+      action={isMatched && <CalendarButton key={shift.id} variant="link" shifts={[shift]} />}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
     />
   );
@@ -53,7 +63,7 @@ export function RespondedSeriesCard({ shifts, section, ...expansion }) {
   const navigation = useNavigation();
   const { openSheet } = useSheets();
   const buttonsBySection = {
-    matched: <CalendarButton variant="tinted" icon="calendar" shifts={shifts} fills />,
+    matched: <CalendarButton key={shifts[0].id} variant="tinted" icon="calendar" shifts={shifts} fills />,
     sent: (
       <Button
         variant="secondary"
@@ -73,7 +83,7 @@ export function RespondedSeriesCard({ shifts, section, ...expansion }) {
       badges={<Badge icon="layers" label={t('common.dayCount', { count: shifts.length })} />}
       buttons={buttonsBySection[section]}
       getRowProps={(shift) => ({
-        trailing: section === 'closed' && <ResponseStatusBadge status={shift.responseStatus} />,
+        trailing: (section === 'closed' || shift.partialPeriod) && <OutcomeBadge shift={shift} section={section} />,
         onPress: () => navigation.navigate('ShiftDetail', { shiftId: shift.id }),
       })}
     />

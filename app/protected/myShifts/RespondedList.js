@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, EmptyView, SectionTitle } from '../../../components/ui/index.js';
 import { hasEnded } from '../../../functions/domain/periods.js';
+import { getCoverage } from '../../../functions/domain/responses.js';
 import { useMatchedShifts, useRespondedHistory } from '../../../hooks/ownResponses.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { buildSectionItems, mergeWithHistory } from './buildSectionItems.js';
@@ -12,10 +13,16 @@ import { RespondedSeriesCard, RespondedShiftCard } from './RespondedCards.js';
 const SECTIONS = ['matched', 'sent', 'closed', 'past'];
 const TONES_BY_ACTIVE_STATUS = { matched: 'success', sent: 'info' };
 
-/** Returns the shift of `response` with `responseStatus`. A matched one also has the address for its calendar event. */
-function getRespondedShift({ shift, shiftId, posterId, seriesId, status }, matchedShifts) {
+/**
+ * Returns the shift of `response` with `responseStatus`, and `partialPeriod` if the response covers only part of
+ * it. A matched one also has the address for its calendar event.
+ */
+function getRespondedShift(response, matchedShifts) {
+  const { shift, shiftId, posterId, seriesId, status } = response;
   const matchedShift = matchedShifts.find(({ id }) => id === shiftId);
-  return { ...matchedShift, ...shift, id: shiftId, posterId, seriesId, responseStatus: status };
+  const { coveredPeriod, hasFullCoverage } = getCoverage(response, shift);
+  const partialPeriod = hasFullCoverage ? null : coveredPeriod;
+  return { ...matchedShift, ...shift, id: shiftId, posterId, seriesId, responseStatus: status, partialPeriod };
 }
 
 export function RespondedList({ responses, expansion }) {

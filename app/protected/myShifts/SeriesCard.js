@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PagedListCard } from '../../../components/PagedListCard.js';
 import { ShiftCard } from '../../../components/ShiftCard.js';
-import { Column, Icon, ListCard, ListRow, Row } from '../../../components/ui/index.js';
+import { Column, Icon, ListRow, Row } from '../../../components/ui/index.js';
 import { SPACE } from '../../../lib/design/dimensions.js';
 import { formatDateTitle, formatTimeRange } from '../../../lib/format/dates.js';
 import { formatShiftSpan } from '../../../lib/format/shifts.js';
+import { joinDetails } from '../../../lib/format/text.js';
 import { useAppearance } from '../../../providers/AppearanceProvider.js';
 
 /** One card for `shifts` that expands to `buttons` and a row per date. `getRowProps(shift)` completes each row. */
@@ -14,13 +16,24 @@ export function SeriesCard({ shifts, isExpanded, onToggle, buttons, getRowProps,
   const { colors } = useAppearance();
   const hasMixedTimes = new Set(shifts.map(formatTimeRange)).size > 1;
 
+  function renderRow(shift) {
+    return (
+      <ListRow
+        key={shift.id}
+        title={formatDateTitle(shift.date, 'shortDate')}
+        detail={joinDetails(formatTimeRange(shift), shift.post)}
+        {...getRowProps(shift)}
+      />
+    );
+  }
+
   return (
     <Column gap="sm">
       <ShiftCard
         shift={shifts[0]}
         title={formatShiftSpan(shifts)}
         timesLabel={hasMixedTimes ? t('myShifts.mixedTimes') : null}
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />}
+        indicator={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />}
         aria-expanded={isExpanded}
         onPress={onToggle}
         {...cardProps}
@@ -28,16 +41,7 @@ export function SeriesCard({ shifts, isExpanded, onToggle, buttons, getRowProps,
       {isExpanded && (
         <Column gap="sm" style={[styles.details, { borderColor: colors.border }]}>
           {buttons && <Row wraps>{buttons}</Row>}
-          <ListCard>
-            {shifts.map((shift) => (
-              <ListRow
-                key={shift.id}
-                title={formatDateTitle(shift.date, 'shortDate')}
-                detail={formatTimeRange(shift)}
-                {...getRowProps(shift)}
-              />
-            ))}
-          </ListCard>
+          <PagedListCard key={shifts[0].id} items={shifts} renderRow={renderRow} />
         </Column>
       )}
     </Column>

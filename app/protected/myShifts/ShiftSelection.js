@@ -21,7 +21,7 @@ const SelectableShiftCard = memo(function SelectableShiftCard({ shift, isSelecte
       role="checkbox"
       aria-checked={isSelected}
       isSelected={isSelected}
-      trailing={<CheckMark isChecked={isSelected} />}
+      indicator={<CheckMark isChecked={isSelected} />}
       onPress={() => onToggle(shift.id)}
     />
   );

@@ -20,7 +20,7 @@ import { useRequestPush } from '../../../hooks/push.js';
 import { useForm } from '../../../hooks/useForm.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { getErrorReason } from '../../../lib/api/errors.js';
-import { formatDateRange } from '../../../lib/format/dates.js';
+import { formatDateSpan } from '../../../lib/format/dates.js';
 import { formatDuration } from '../../../lib/format/numbers.js';
 import { formatPlace } from '../../../lib/format/places.js';
 import { joinDetails } from '../../../lib/format/text.js';
@@ -35,7 +35,7 @@ function getSelectionSummary(t, periods) {
   }
   return {
     title: joinDetails(t('common.dayCount', { count: periods.length }), formatDuration(sumDurationMinutes(periods))),
-    detail: formatDateRange(periods[0].date, periods.at(-1).date),
+    detail: formatDateSpan(periods.map((period) => period.date)),
   };
 }
 

@@ -6,11 +6,16 @@ import { DEFAULT_CRITERIA, hasRestrictions } from './criteria.js';
 const WIDER_RADII_KM = [25, 50, 100];
 
 /** `isNotified` is true when the criteria are saved with notifications on, which leaves nothing to save. */
-export function SearchEmptyView({ criteria, hidesConflicts, isNotified, onChange, onEdit, onSave }) {
+export function SearchEmptyView({ criteria, hidesConflicts, isNotified, onChange, onShowConflicts, onEdit, onSave }) {
   const { t } = useTranslation();
   const { place, radiusKm, types } = criteria;
   const widerRadiusKm = WIDER_RADII_KM.find((candidate) => candidate > radiusKm);
   const subject = t(`search.emptySubjects.${types.length === 1 ? types[0] : 'any'}`);
+
+  function clearRestrictions() {
+    onChange({ ...DEFAULT_CRITERIA, place, radiusKm });
+    onShowConflicts();
+  }
 
   return (
     <EmptyView
@@ -29,12 +34,8 @@ export function SearchEmptyView({ criteria, hidesConflicts, isNotified, onChange
       {!isNotified && (
         <Button variant="secondary" icon="bell" label={t('savedFilters.save')} onPress={onSave} requiresNetwork />
       )}
-      {hasRestrictions(criteria) && (
-        <Button
-          variant="link"
-          label={t('search.clearFilters')}
-          onPress={() => onChange({ ...DEFAULT_CRITERIA, place, radiusKm })}
-        />
+      {(hidesConflicts || hasRestrictions(criteria)) && (
+        <Button variant="link" label={t('search.clearFilters')} onPress={clearRestrictions} />
       )}
     </EmptyView>
   );

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfferedShiftCard, OfferedShiftLine } from '../../../components/OfferedShiftCard.js';
@@ -8,10 +8,16 @@ import { useShiftRelation } from '../../../hooks/useShiftRelation.js';
 import { formatDateTitle } from '../../../lib/format/dates.js';
 import { buildResultItems } from './buildResultItems.js';
 
-export function SearchResults({ shifts, origin, query, empty }) {
+/** The list returns to its first result when `criteria` change. */
+export function SearchResults({ shifts, criteria, origin, query, empty }) {
   const { t } = useTranslation();
   const getRelation = useShiftRelation();
   const items = useMemo(() => buildResultItems(shifts), [shifts]);
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [criteria]);
 
   function renderItem({ itemType, shift, date, shiftCount }) {
     if (itemType === 'heading') {
@@ -25,5 +31,5 @@ export function SearchResults({ shifts, origin, query, empty }) {
     return <Result shift={shift} distanceKm={getDistanceKm(origin, shift)} relation={getRelation(shift)} />;
   }
 
-  return <VirtualList items={items} renderItem={renderItem} query={query} empty={empty} />;
+  return <VirtualList ref={listRef} items={items} renderItem={renderItem} query={query} empty={empty} />;
 }

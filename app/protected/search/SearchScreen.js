@@ -49,16 +49,16 @@ export function SearchScreen({ navigation }) {
         <RoundButton icon="sliders" label={t('search.filters')} onPress={openFilterSheet} />
       </Row>
       <FilterChips criteria={criteria} onPress={openFilterSheet}>
-        {savedFilter && <Chip icon="bookmark" label={t('savedFilters.saved')} onPress={openSavedFilters} />}
-        {!savedFilter && !isEmpty && (
-          <Chip icon="plus" label={t('savedFilters.save')} onPress={openSaveSheet} requiresNetwork />
-        )}
         <Chip
           role="checkbox"
           label={t('search.fitsAgenda')}
           isSelected={hidesConflicts}
           onPress={() => setHidesConflicts(!hidesConflicts)}
         />
+        {savedFilter && <Chip icon="bookmark" label={t('savedFilters.saved')} onPress={openSavedFilters} />}
+        {!savedFilter && !isEmpty && (
+          <Chip icon="plus" label={t('savedFilters.save')} onPress={openSaveSheet} requiresNetwork />
+        )}
       </FilterChips>
     </>
   );
@@ -68,6 +68,7 @@ export function SearchScreen({ navigation }) {
       hidesConflicts={hidesConflicts}
       isNotified={Boolean(savedFilter?.notify)}
       onChange={setCriteria}
+      onShowConflicts={() => setHidesConflicts(false)}
       onEdit={openFilterSheet}
       onSave={openSaveSheet}
     />
@@ -76,7 +77,7 @@ export function SearchScreen({ navigation }) {
   return (
     <Screen header={header} query={search}>
       <QueryView query={search}>
-        {(shifts) => <SearchResults shifts={shifts} origin={filter} query={search} empty={empty} />}
+        {(shifts) => <SearchResults shifts={shifts} criteria={criteria} origin={filter} query={search} empty={empty} />}
       </QueryView>
     </Screen>
   );

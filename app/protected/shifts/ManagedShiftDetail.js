@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ChatButton } from '../../../components/ChatButton.js';
 import { EditShiftsSheet } from '../../../components/EditShiftsSheet.js';
 import { MatchContactRow } from '../../../components/MatchContactRow.js';
 import { Button, ListCard, ListRow } from '../../../components/ui/index.js';
 import { useShiftActions } from '../../../components/useShiftActions.js';
 import { useUserId } from '../../../providers/SessionProvider.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
+import { ColleagueRow } from './ColleagueRow.js';
 import { ResponseButton } from './ResponseButton.js';
+import { SeriesRow } from './SeriesRow.js';
 import { ShiftLayout } from './ShiftLayout.js';
 import { ClosedShiftNote, ResponseNote } from './ShiftNotes.js';
-import { ChatButton, ColleagueRow, SeriesRow } from './ShiftRows.js';
 
 function CandidatesButton({ shift }) {
   const { t } = useTranslation();
@@ -46,9 +48,8 @@ export function ManagedShiftDetail({ shift, status, otherShifts, response }) {
   const navigation = useNavigation();
   const { openSheet } = useSheets();
   const isPoster = shift.posterId === useUserId();
-  const actions = useShiftActions(shift);
+  const actions = useShiftActions(shift, { includesEdit: !isPoster });
   const isOpen = status === 'open';
-  const openRoute = (routeName) => navigation.navigate(routeName, { shiftId: shift.id });
 
   const openButtons = (
     <>
@@ -64,7 +65,7 @@ export function ManagedShiftDetail({ shift, status, otherShifts, response }) {
       <CandidatesButton shift={shift} />
     </>
   );
-  const chatButton = shift.matchedUserId && <ChatButton userId={shift.matchedUserId} shift={shift} isPrimary />;
+  const chatButton = shift.matchedUserId && <ChatButton userId={shift.matchedUserId} shiftId={shift.id} isPrimary />;
 
   return (
     <ShiftLayout
@@ -76,22 +77,13 @@ export function ManagedShiftDetail({ shift, status, otherShifts, response }) {
       {isOpen && response && <ResponseNote shift={shift} response={response} />}
       <ListCard>
         {!isPoster && <ColleagueRow userId={shift.posterId} name={shift.posterName} />}
-        {otherShifts.length > 0 && <SeriesRow otherShifts={otherShifts} />}
+        {otherShifts.length > 0 && <SeriesRow date={shift.date} otherShifts={otherShifts} />}
         {otherShifts.some((other) => other.responseCount > 0) && (
           <ListRow
             icon="user-check"
             tone="info"
             title={t('seriesPlan.title')}
-            onPress={() => openRoute('SeriesPlan')}
-          />
-        )}
-        {isOpen && shift.responseCount > 0 && (
-          <ListRow
-            icon="user-plus"
-            tone="info"
-            title={t('shiftActions.findLocums')}
-            detail={t('shiftActions.findLocumsHint')}
-            onPress={() => openRoute('AvailableLocums')}
+            onPress={() => navigation.navigate('SeriesPlan', { shiftId: shift.id })}
           />
         )}
         {actions.map((action) => (

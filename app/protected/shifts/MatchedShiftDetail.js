@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ChatButton } from '../../../components/ChatButton.js';
 import { MatchContactRow } from '../../../components/MatchContactRow.js';
 import { Button, InlineAlert, ListCard, ListRow } from '../../../components/ui/index.js';
 import { UndoMatchSheet } from '../../../components/UndoMatchSheet.js';
@@ -8,8 +9,9 @@ import { getEffectiveStatus, getSeriesKey } from '../../../functions/domain/shif
 import { useMatchedShifts } from '../../../hooks/ownResponses.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
+import { ColleagueRow } from './ColleagueRow.js';
+import { SeriesRow } from './SeriesRow.js';
 import { ShiftLayout } from './ShiftLayout.js';
-import { ChatButton, ColleagueRow, SeriesRow } from './ShiftRows.js';
 
 /** A shift as the locum who is matched to it sees it. */
 export function MatchedShiftDetail({ shift, status, otherShifts }) {
@@ -36,7 +38,7 @@ export function MatchedShiftDetail({ shift, status, otherShifts }) {
   );
   const buttons = (
     <>
-      <ChatButton userId={shift.posterId} shift={shift} isPrimary={!isUpcoming} />
+      <ChatButton userId={shift.posterId} shiftId={shift.id} isPrimary={!isUpcoming} />
       {isUpcoming && (
         <Button
           label={t('addToCalendar.add')}
@@ -51,7 +53,7 @@ export function MatchedShiftDetail({ shift, status, otherShifts }) {
   return (
     <ShiftLayout shift={shift} status={status} summary={summary} buttons={buttons}>
       <ListCard>
-        {otherShifts.length > 0 && <SeriesRow otherShifts={otherShifts} />}
+        {otherShifts.length > 0 && <SeriesRow date={shift.date} otherShifts={otherShifts} />}
         {ownSeriesShifts.length > 1 && (
           <ListRow
             icon="calendar"

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { ChatButton } from '../../../components/ChatButton.js';
 import { Button, InlineAlert, ListCard } from '../../../components/ui/index.js';
 import { WithdrawSheet } from '../../../components/WithdrawSheet.js';
 import { ACCESS } from '../../../functions/domain/access.js';
 import { useAccount } from '../../../hooks/account.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { canSendResponse } from './canSendResponse.js';
+import { ColleagueRow } from './ColleagueRow.js';
 import { ResponseButton } from './ResponseButton.js';
+import { SeriesRow } from './SeriesRow.js';
 import { ShiftLayout } from './ShiftLayout.js';
 import { AgendaFitNote, ClosedShiftNote, ResponseNote } from './ShiftNotes.js';
-import { ChatButton, ColleagueRow, SeriesRow } from './ShiftRows.js';
 
 function ViewerNote({ shift, status, response }) {
   const { t } = useTranslation();
@@ -42,24 +44,31 @@ function ViewerNote({ shift, status, response }) {
   );
 }
 
-/** A shift as someone sees it who neither manages nor works it. */
-export function OfferedShiftDetail({ shift, status, otherShifts, response }) {
+/** Responding is the main action until the user has responded, and chatting is after that. */
+function ViewerButtons({ shift, status, response }) {
   const canRespond = ACCESS.verifiedGp(useAccount()) && status === 'open';
-  const buttons = (
+  const isChatPrimary = !canRespond || !canSendResponse(response, shift);
+  const chatButton = <ChatButton userId={shift.posterId} shiftId={shift.id} isPrimary={isChatPrimary} />;
+  return (
     <>
-      <ChatButton userId={shift.posterId} shift={shift} isPrimary={!canRespond} />
+      {!isChatPrimary && chatButton}
       {canRespond && <ResponseButton shift={shift} response={response} />}
+      {isChatPrimary && chatButton}
     </>
   );
+}
+
+/** A shift as someone sees it who neither manages nor works it. */
+export function OfferedShiftDetail({ shift, status, otherShifts, response }) {
   return (
     <ShiftLayout
       shift={shift}
       status={status}
       summary={<ViewerNote shift={shift} status={status} response={response} />}
-      buttons={buttons}
+      buttons={<ViewerButtons shift={shift} status={status} response={response} />}
     >
       <ListCard>
-        {otherShifts.length > 0 && <SeriesRow otherShifts={otherShifts} />}
+        {otherShifts.length > 0 && <SeriesRow date={shift.date} otherShifts={otherShifts} />}
         <ColleagueRow userId={shift.posterId} name={shift.posterName} />
       </ListCard>
     </ShiftLayout>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CoverageBar } from '../../../components/CoverageBar.js';
-import { useShiftResultReport } from '../../../components/SkippedShiftsSheet.js';
+import { useShiftResultReport } from '../../../components/useShiftResultReport.js';
 import {
   InlineAlert,
   Row,
@@ -12,6 +12,7 @@ import {
   TimeField,
 } from '../../../components/ui/index.js';
 import { groupByKey } from '../../../functions/domain/arrays.js';
+import { limitSeries } from '../../../functions/domain/limitSeries.js';
 import { resolveResponseWindow } from '../../../functions/domain/responses.js';
 import { respondToShiftsSchema } from '../../../functions/domain/schemas/matching.js';
 import { useRespondToShifts } from '../../../hooks/ownResponses.js';
@@ -58,8 +59,9 @@ export function RespondSheet({ shift, initialShiftIds, ownResponses, onClose }) 
   });
   const options = useResponseOptions(shift, ownResponses, form.values);
   const blockedOptions = options.filter((option) => BLOCKING_STATES.includes(option.state));
-  const openOptions = options.filter((option) => !blockedOptions.includes(option));
-  const chosenOptions = openOptions.filter((option) => form.values.shiftIds.includes(option.id));
+  const freeOptions = options.filter((option) => !BLOCKING_STATES.includes(option.state));
+  const shownOptions = limitSeries(freeOptions, shift.id);
+  const chosenOptions = shownOptions.filter((option) => form.values.shiftIds.includes(option.id));
   const coveredPeriod = resolveResponseWindow(shift, form.values);
 
   function sendResponses(values) {
@@ -102,8 +104,11 @@ export function RespondSheet({ shift, initialShiftIds, ownResponses, onClose }) 
       <CoverageBar shift={shift} coveredPeriod={coveredPeriod} />
       {!coveredPeriod && <InlineAlert tone="danger" message={formatReason('WINDOW_OUTSIDE_SHIFT')} />}
       {!options.some((option) => option.id === shift.id) && <InlineAlert message={formatReason('SHIFT_NOT_OPEN')} />}
-      {openOptions.some((option) => option.id !== shift.id) && (
-        <SeriesDayChips shifts={openOptions} {...form.bindField('shiftIds')} />
+      {shownOptions.some((option) => option.id !== shift.id) && (
+        <SeriesDayChips shifts={shownOptions} {...form.bindField('shiftIds')} />
+      )}
+      {shownOptions.length < freeOptions.length && (
+        <InlineAlert message={t('respond.notes.limited', { max: shownOptions.length })} />
       )}
       <OptionNotes options={[...blockedOptions, ...chosenOptions]} />
       <TextField

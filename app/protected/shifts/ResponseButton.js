@@ -50,7 +50,6 @@ export function ResponseButton({ shift, response, isSecondary = false }) {
         accessibilityLabel={t('withdrawResponses.open')}
         onPress={() => openSheet(WithdrawSheet, { shifts: [shift] })}
         requiresNetwork
-        fills
       />
     );
   }

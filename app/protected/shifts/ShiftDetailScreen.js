@@ -12,11 +12,14 @@ import {
 import { getEffectiveStatus } from '../../../functions/domain/shifts.js';
 import { useOwnResponses } from '../../../hooks/ownResponses.js';
 import { useIsShiftManager, useOpenSeriesShifts, useShift } from '../../../hooks/shifts.js';
+import { useClosedOfferRemoval } from '../../../hooks/useClosedOfferRemoval.js';
+import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useUserId } from '../../../providers/SessionProvider.js';
 import { ManagedShiftDetail } from './ManagedShiftDetail.js';
 import { MatchedShiftDetail } from './MatchedShiftDetail.js';
 import { OfferedShiftDetail } from './OfferedShiftDetail.js';
+import { OfflineShiftSummary } from './OfflineShiftSummary.js';
 
 function ShiftDetail({ shift }) {
   const userId = useUserId();
@@ -39,6 +42,8 @@ function ShiftDetail({ shift }) {
 export function ShiftDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const shiftQuery = useShift(route.params.shiftId);
+  useClosedOfferRemoval(route.params.shiftId, shiftQuery);
+  const isMissingOffline = !useIsOnline() && shiftQuery.data === undefined;
   const skeleton = (
     <>
       <Skeleton height={126} />
@@ -59,9 +64,13 @@ export function ShiftDetailScreen({ navigation, route }) {
 
   return (
     <Screen header={header} query={shiftQuery}>
-      <QueryView query={shiftQuery} skeleton={skeleton} unavailable={unavailable}>
-        {(shift) => <ShiftDetail key={shift.id} shift={shift} />}
-      </QueryView>
+      {isMissingOffline ? (
+        <OfflineShiftSummary shiftId={route.params.shiftId} shiftQuery={shiftQuery} />
+      ) : (
+        <QueryView query={shiftQuery} skeleton={skeleton} unavailable={unavailable}>
+          {(shift) => <ShiftDetail key={shift.id} shift={shift} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }
