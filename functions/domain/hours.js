@@ -1,14 +1,19 @@
 // Hours are typed in whole minutes or with two decimals, so they are always a whole number of seconds.
+import { removeInvisibleCharacters } from './text.js';
+
 export const SECONDS_PER_HOUR = 3600;
 const SECONDS_PER_HUNDREDTH = SECONDS_PER_HOUR / 100;
 
 const CLOCK_PATTERN = /^(\d{1,5}):([0-5]\d)$/;
 const DECIMAL_PATTERN = /^\d{1,5}(\.\d{1,2})?$/;
 // Dutch also writes a time as `7.30`, so these decimals may be minutes.
-const AMBIGUOUS_PATTERN = /^\d+\.(15|30|45)$/;
+const AMBIGUOUS_PATTERN = /^\d+\.(10|15|20|30|40|45)$/;
 
 function normaliseHoursText(text) {
-  return text.trim().replace(',', '.');
+  return removeInvisibleCharacters(text)
+    .replace(/(uur|u|h)\s*$/i, '')
+    .trim()
+    .replace(',', '.');
 }
 
 /** Returns the integer that arithmetic on `hours` must use: 50 minutes has no exact floating-point value. */

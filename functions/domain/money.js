@@ -1,4 +1,6 @@
 // An amount is an integer number of euro cents.
+import { removeInvisibleCharacters } from './text.js';
+
 const SEPARATORS_BY_LANGUAGE = { nl: { group: '.', decimal: ',' }, en: { group: ',', decimal: '.' } };
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -8,12 +10,12 @@ const AMOUNT_PATTERNS = [
   /^(\d{1,3}(?:,\d{3}){1,2})\.(\d{0,2})$/, // 1,035.50
 ];
 
-/** Drops the euro sign, and the dash that stands for zero cents in `85,-`. */
+/** Drops the currency, and the dash that stands for zero cents in `85,-`. */
 function normaliseAmountText(text) {
-  return text
-    .replace('€', '')
+  return removeInvisibleCharacters(text)
+    .replace(/^\s*(€|euro?)|(€|euro?)\s*$/i, '')
     .trim()
-    .replace(/([.,])[-–=]{1,2}$/, '$1');
+    .replace(/([.,]) ?[-–—=]{1,2}$/, '$1');
 }
 
 /** Returns the cents in a typed amount, or null. `getAmountErrorReason` gives the cause of a null. */

@@ -5,8 +5,17 @@ import placeRows from './data/postcodes.json' with { type: 'json' };
 import { normaliseSearchText } from './text.js';
 
 const MAX_SUGGESTION_COUNT = 6;
-const POSTCODE_PATTERN = /^(\d{4})(?!\d)/;
+const POSTCODE_PATTERN = /^(?:nl)?(\d{4})(?!\d)/;
 const PLACE_ALIASES = { "'s-Gravenhage": ['Den Haag', 'The Hague'], "'s-Hertogenbosch": ['Den Bosch'] };
+// The other provinces are abbreviated to the start of their name.
+const PROVINCE_ABBREVIATIONS = {
+  Gelderland: 'Gld',
+  Limburg: 'Lb',
+  'Noord-Brabant': 'NB',
+  'Noord-Holland': 'NH',
+  Zeeland: 'Zld',
+  'Zuid-Holland': 'ZH',
+};
 
 let cachedPlaces;
 
@@ -18,7 +27,7 @@ function parsePlaceRow(row) {
     return { postcode, lat: Number(lat), lon: Number(lon) };
   });
   const region = municipality === placeName ? province : `${municipality}, ${province}`;
-  return { placeName, region, searchNames, points };
+  return { placeName, province, region, searchNames, points };
 }
 
 /** Parses the table on first use, which keeps it out of start-up. Places with more postcodes come first. */
@@ -36,14 +45,36 @@ function getPlaceCentre({ placeName, region, points }) {
   return { placeName, region, postcode: null, ...centre };
 }
 
-function getMatchKind({ searchNames }, searchText) {
+/** `Alphen a/d Rijn`, `St. Oedenrode`, `Sint Willebrord`, `Laren, Gelderland` and `Bergen (NH)` */
+function listAlternativeNames({ placeName, province }) {
+  return [
+    placeName.replace(/ aan den? /, ' a/d ').replace(/^Sint\b/, 'St'),
+    placeName.replace(/^St\./, 'Sint'),
+    placeName + province,
+    placeName + (PROVINCE_ABBREVIATIONS[province] ?? ''),
+  ];
+}
+
+function matchesAlternativeName(place, searchText) {
+  // Every alternative keeps the first letter, and that check is much cheaper than normalising them all.
+  return (
+    place.searchNames[0][0] === searchText[0] &&
+    listAlternativeNames(place).some((name) => normaliseSearchText(name).startsWith(searchText))
+  );
+}
+
+function getMatchKind(place, searchText) {
+  const { searchNames } = place;
   if (searchNames.includes(searchText)) {
     return 'exact';
   }
   if (searchNames.some((name) => name.startsWith(searchText))) {
     return 'prefix';
   }
-  return searchNames.some((name) => name.includes(searchText)) ? 'substring' : 'none';
+  if (searchNames.some((name) => name.includes(searchText))) {
+    return 'substring';
+  }
+  return matchesAlternativeName(place, searchText) ? 'alternative' : 'none';
 }
 
 export function startsWithPostcode(text) {
@@ -72,7 +103,7 @@ export function suggestPlaces(text) {
     return [];
   }
   const placesByMatchKind = groupByKey(getPlaces(), (place) => getMatchKind(place, searchText));
-  return ['exact', 'prefix', 'substring']
+  return ['exact', 'prefix', 'substring', 'alternative']
     .flatMap((matchKind) => placesByMatchKind.get(matchKind) ?? [])
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(getPlaceCentre);

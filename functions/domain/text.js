@@ -17,3 +17,13 @@ export function matchesSearchText(texts, searchText) {
     normalisedSearchText === '' || texts.some((text) => normaliseSearchText(text ?? '').includes(normalisedSearchText))
   );
 }
+
+/** Drops the soft hyphens, zero-width characters and direction marks that pasted text can contain. */
+export function removeInvisibleCharacters(text) {
+  return text.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
+}
+
+/** Drops the white space, dots and dashes with which people group a number or a code. */
+export function removeSeparators(text) {
+  return removeInvisibleCharacters(text).replace(/[\s.\u2010-\u2015-]/g, '');
+}

@@ -31,7 +31,18 @@ function defineInputTests(name, schema, { valuesByText, reasonsByText }) {
 }
 
 defineInputTests('rate', rateCentsSchema, {
-  valuesByText: { '107,46': 10746, 107.46: 10746, '€ 107,46': 10746, '85,-': 8500, '85,5': 8550, ' 85 ': 8500 },
+  valuesByText: {
+    '107,46': 10746,
+    107.46: 10746,
+    '€ 107,46': 10746,
+    '85,-': 8500,
+    '85,5': 8550,
+    ' 85 ': 8500,
+    'EUR 85': 8500,
+    '85 euro': 8500,
+    '85,—': 8500,
+    '\u200e85': 8500,
+  },
   reasonsByText: {
     '': 'VALUE_REQUIRED',
     1.035: 'AMOUNT_AMBIGUOUS',
@@ -39,15 +50,17 @@ defineInputTests('rate', rateCentsSchema, {
     '107,4655': 'TOO_MANY_DECIMALS',
     '-85': 'AMOUNT_NEGATIVE',
     '85 50': 'AMOUNT_INVALID',
+    '85€50': 'AMOUNT_INVALID',
     '1e2': 'AMOUNT_INVALID',
     10746: 'RATE_TOO_HIGH',
   },
 });
 
 defineInputTests('hours', createHoursSchema(24), {
-  valuesByText: { '7,5': 7.5, 7.5: 7.5, '7:30': 7.5, '4,35': 4.35, '0:50': 50 / 60 },
+  valuesByText: { '7,5': 7.5, 7.5: 7.5, '7:30': 7.5, '4,35': 4.35, '0:50': 50 / 60, '7,5 uur': 7.5 },
   reasonsByText: {
     '7.30': 'HOURS_AMBIGUOUS',
+    '7.20': 'HOURS_AMBIGUOUS',
     '7,45': 'HOURS_AMBIGUOUS',
     '7:60': 'MINUTES_INVALID',
     '7:5': 'MINUTES_INVALID',
@@ -59,7 +72,11 @@ defineInputTests('hours', createHoursSchema(24), {
 });
 
 defineInputTests('IBAN', ibanSchema, {
-  valuesByText: { 'nl91 abna 0417 1643 00': 'NL91ABNA0417164300', 'BE68 5390 0754 7034': 'BE68539007547034' },
+  valuesByText: {
+    'nl91 abna 0417 1643 00': 'NL91ABNA0417164300',
+    'IBAN: NL91ABNA0417164300\u200b': 'NL91ABNA0417164300',
+    'BE68 5390 0754 7034': 'BE68539007547034',
+  },
   reasonsByText: { NL91ABNA0417164030: 'IBAN_INVALID', NL91ABNA041716430: 'IBAN_INVALID', 417164300: 'IBAN_INVALID' },
 });
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { resolvePlace, suggestPlaces } from '../../functions/domain/places.js';
 
-for (const text of ['3511ab', ' 3511 AB ', '3511', '3511\u00a0AB Utrecht']) {
+for (const text of ['3511ab', ' 3511 AB ', '3511', 'NL-3511 AB', '3511\u00a0AB Utrecht']) {
   test(`"${text}" resolves to postcode 3511`, () => {
     assert.equal(resolvePlace(text).postcode, '3511');
   });
@@ -35,6 +35,29 @@ for (const [placeName, expectedCount] of [
   test(`${placeName} is suggested without a suffix in ${expectedCount} regions`, () => {
     const namesakes = suggestPlaces(placeName).filter((place) => place.placeName === placeName);
     assert.equal(new Set(namesakes.map((place) => place.region)).size, expectedCount);
+  });
+}
+
+for (const [text, expectedName] of [
+  ['Alphen a/d Rijn', 'Alphen aan den Rijn'],
+  ['St. Oedenrode', 'Sint-Oedenrode'],
+  ['Sint Willebrord', 'St. Willebrord'],
+]) {
+  test(`"${text}" suggests ${expectedName}`, () => {
+    assert.equal(suggestPlaces(text)[0].placeName, expectedName);
+  });
+}
+
+for (const [text, expectedRegion] of [
+  ['Bergen (NH)', 'Noord-Holland'],
+  ['Elst Ut', 'Rhenen, Utrecht'],
+  ['Laren, Gelderland', 'Lochem, Gelderland'],
+]) {
+  test(`"${text}" suggests only the place in ${expectedRegion}`, () => {
+    assert.deepEqual(
+      suggestPlaces(text).map((place) => place.region),
+      [expectedRegion],
+    );
   });
 }
 

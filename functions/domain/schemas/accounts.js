@@ -1,6 +1,7 @@
 import { boolean, number, object, string } from 'yup';
 
 import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits.js';
+import { removeSeparators } from '../text.js';
 import { ACCOUNT_STATUSES, REGISTER_NUMBER_LENGTH } from '../users.js';
 import { createOptionalTextSchema, createTextSchema, emailSchema, idSchema, makeOptional } from './fields.js';
 
@@ -11,7 +12,7 @@ export const personNameSchema = createTextSchema(MAX_NAME_LENGTH)
   .matches(/\p{L}/u, { excludeEmptyString: true });
 
 export const registerNumberSchema = string()
-  .transform((text) => text && text.replace(/[\s.-]/g, ''))
+  .transform((text) => text && removeSeparators(text))
   .matches(/^\d*$/, { message: REGISTER_NUMBER_ERROR })
   .min(REGISTER_NUMBER_LENGTH, REGISTER_NUMBER_ERROR)
   .max(REGISTER_NUMBER_LENGTH, REGISTER_NUMBER_ERROR)
@@ -32,7 +33,7 @@ export const reviewAccountSchema = object({
     is: 'rejected',
     then: (schema) => schema.required(),
   }),
-  revision: number().integer().min(0).nullable().default(null),
+  revision: number().integer().min(0).max(Number.MAX_SAFE_INTEGER).nullable().default(null),
 });
 
 /** Without a `registerNumber`, the stored one stays. */

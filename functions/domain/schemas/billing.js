@@ -2,17 +2,20 @@ import { isValidIBAN } from 'ibantools';
 import { object, string } from 'yup';
 
 import { MAX_NAME_LENGTH } from '../limits.js';
+import { removeSeparators } from '../text.js';
 import { createOptionalTextSchema, makeOptional } from './fields.js';
 
 const MAX_CODE_LENGTH = 34;
 
 /** A code that people type in groups: separators are dropped and letters are capitalised. */
 const groupedCodeSchema = string()
-  .transform((text) => text?.replace(/[\s.-]/g, '').toUpperCase() ?? text)
+  .transform((text) => text && removeSeparators(text).toUpperCase())
   .max(MAX_CODE_LENGTH)
   .required();
 
-export const ibanSchema = groupedCodeSchema.test('iban', 'IBAN_INVALID', (iban) => !iban || isValidIBAN(iban));
+export const ibanSchema = groupedCodeSchema
+  .transform((text) => text && text.replace(/^IBAN:?/, ''))
+  .test('iban', 'IBAN_INVALID', (iban) => !iban || isValidIBAN(iban));
 
 export const kvkNumberSchema = groupedCodeSchema.matches(/^\d{8}$/, {
   message: 'KVK_NUMBER_INVALID',

@@ -6,6 +6,7 @@ import { isValidDate } from '../dates.js';
 import { MAX_EMAIL_LENGTH, MAX_ID_LENGTH, MAX_RADIUS_KM, MIN_RADIUS_KM } from '../limits.js';
 import { findTimesError } from '../periods.js';
 import { SHIFT_TYPES } from '../shifts.js';
+import { removeInvisibleCharacters } from '../text.js';
 
 setLocale({
   mixed: {
@@ -63,10 +64,14 @@ export function createIdListSchema(maxLength) {
     .required();
 }
 
+// Stricter than yup: the domain needs a dot, and in the local part a dot must be between other characters.
+const EMAIL_PATTERN = /^[^.@]+(\.[^.@]+)*@.+\.[^.]{2,}$/;
+
 export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH)
+  .transform((text) => text && removeInvisibleCharacters(text).trim())
   .lowercase()
   .email()
-  .matches(/@.+\.[^.]{2,}$/, { message: 'EMAIL_INVALID', excludeEmptyString: true });
+  .matches(EMAIL_PATTERN, { message: 'EMAIL_INVALID', excludeEmptyString: true });
 
 export const dateSchema = string()
   .test('date', 'DATE_INVALID', (date) => !date || isValidDate(date))

@@ -1,6 +1,7 @@
 import { object, string } from 'yup';
 
 import { findPlaceByPostcode } from '../places.js';
+import { removeSeparators } from '../text.js';
 import { GP_ROLES, LANGUAGES } from '../users.js';
 import { personNameSchema, registerNumberSchema } from './accounts.js';
 import { fileSchema } from './documents.js';
@@ -10,10 +11,10 @@ import { inviteCodeSchema } from './invites.js';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_ADDRESS_PART_LENGTH = 12;
-const POSTCODE_PATTERN = /^(\d{4})\s*([A-Z]{2})?$/;
+const POSTCODE_PATTERN = /^(\d{4})([A-Z]{2})?$/;
 
 function findPostcodeError(postcode) {
-  if (!POSTCODE_PATTERN.test(postcode)) {
+  if (!POSTCODE_PATTERN.test(removeSeparators(postcode))) {
     return 'PRACTICE_POSTCODE_INVALID';
   }
   return findPlaceByPostcode(postcode) ? null : 'PRACTICE_POSTCODE_UNKNOWN';
@@ -21,7 +22,7 @@ function findPostcodeError(postcode) {
 
 const postcodeSchema = createTextSchema(MAX_ADDRESS_PART_LENGTH)
   .uppercase()
-  .transform((text) => text && text.replace(POSTCODE_PATTERN, '$1 $2').trim())
+  .transform((text) => text && removeSeparators(text).replace(POSTCODE_PATTERN, '$1 $2').trim())
   .test('postcode', (postcode, { createError }) => {
     const reason = postcode && findPostcodeError(postcode);
     return !reason || createError({ message: reason });
