@@ -13,6 +13,9 @@ recordProjectId(projectId);
 export const backend = createLocalBackend({ profile: 'test', projectId });
 
 export const { callFunction } = backend;
+export const CALLABLE_NAMES = Object.keys(backend.functions).filter(
+  (name) => backend.functions[name].__endpoint.callableTrigger,
+);
 
 /** Runs the trigger `name` for the stored document at `documentPath`. */
 export async function deliverTrigger(name, documentPath, params = {}) {

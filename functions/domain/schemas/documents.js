@@ -13,7 +13,7 @@ export const fileSchema = object({
   base64: string().max(MAX_BASE64_LENGTH, 'FILE_TOO_LARGE'),
   mime: createTextSchema(MAX_NAME_LENGTH),
   name: string().max(MAX_FILE_NAME_LENGTH),
-  sizeBytes: number().integer().min(0),
+  sizeBytes: number().integer().min(0).max(MAX_FILE_BYTES, 'FILE_TOO_LARGE'),
 })
   .test('size', (file, { createError }) => {
     const reason = file && findFileSizeError(countDecodedBytes(file.base64 ?? ''));

@@ -4,6 +4,8 @@ import { MAX_NOTE_LENGTH } from '../limits.js';
 import { createHoursSchema } from './amounts.js';
 import { createOptionalTextSchema, idSchema, makeOptional } from './fields.js';
 
+const MIN_YEAR = 2000;
+const MAX_YEAR = 9999;
 const HOURS_PER_LEAP_YEAR = 366 * 24;
 
 const hoursSchema = createHoursSchema(HOURS_PER_LEAP_YEAR);
@@ -19,7 +21,7 @@ const draftAnswersSchema = object({
 /** A draft may be incomplete, but what it holds is valid. */
 export const reregDraftSchema = object({
   orgId: idSchema,
-  year: number().integer().required(),
+  year: number().integer().min(MIN_YEAR).max(MAX_YEAR).required(),
   hoursWorked: makeOptional(hoursSchema.integer()),
   answers: draftAnswersSchema,
 });

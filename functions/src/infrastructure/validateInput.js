@@ -41,6 +41,10 @@ function assertStructure(schema, value, path) {
   if (type !== schema.type) {
     throw createInputRefusal(path, `type=${type}, expected ${schema.type}`);
   }
+  // Half an emoji has no UTF-8 encoding. The Firestore client would send it anyway, and retry the failing request.
+  if (type === 'string' && !value.isWellFormed()) {
+    throw createInputRefusal(path, 'unpaired surrogate');
+  }
   if (type === 'array') {
     assertArrayStructure(schema, value, path);
   }

@@ -3,12 +3,8 @@ import { test } from 'node:test';
 
 import { createVerifier } from '../../support/accounts.js';
 import { assertRefusal } from '../../support/assertions.js';
-import { backend, callFunction } from '../../support/backend.js';
+import { CALLABLE_NAMES, callFunction } from '../../support/backend.js';
 import { createUser } from '../../support/factories.js';
-
-const CALLABLE_NAMES = Object.keys(backend.functions).filter(
-  (name) => backend.functions[name].__endpoint.callableTrigger,
-);
 
 const PUBLIC_CALLABLES = ['redeemInvite', 'releasePushToken', 'validateInviteCode'];
 const SUSPENDED_CALLABLES = [
