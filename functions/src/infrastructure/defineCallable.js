@@ -2,8 +2,8 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 
 import { ACCESS } from '../../domain/access.js';
-import { FUNCTIONS_REGION } from '../../domain/region.js';
 import { idSchema, makeOptional } from '../../domain/schemas/fields.js';
+import { DEFAULT_FUNCTION_OPTIONS } from './functionOptions.js';
 import { getRecord } from './records.js';
 import { createRefusal } from './refusals.js';
 import { validateInput } from './validateInput.js';
@@ -26,7 +26,7 @@ export function defineCallable({ access, schema, options, handleRequest }) {
   const requestSchema = schema.shape({ requestId: makeOptional(idSchema) });
 
   return (dependencies) =>
-    onCall({ region: FUNCTIONS_REGION, ...options }, async (request) => {
+    onCall({ ...DEFAULT_FUNCTION_OPTIONS, ...options }, async (request) => {
       const userId = request.auth?.uid;
       const user = userId ? await getRecord(dependencies.firestore.collection('users').doc(userId)) : null;
       if (!access(user)) {

@@ -1,8 +1,13 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { FUNCTIONS_REGION } from '../../domain/region.js';
+import { DEFAULT_FUNCTION_OPTIONS } from './functionOptions.js';
 
-const SCHEDULE_OPTIONS = { region: FUNCTIONS_REGION, timeZone: 'Europe/Amsterdam', timeoutSeconds: 540, retryCount: 3 };
+const SCHEDULE_OPTIONS = {
+  ...DEFAULT_FUNCTION_OPTIONS,
+  timeZone: 'Europe/Amsterdam',
+  timeoutSeconds: 540,
+  retryCount: 3,
+};
 
 /** Defines a job on a cron `schedule` in Amsterdam time. `runJob(context)` must be safe to run twice. */
 export function defineSchedule({ schedule, runJob }) {

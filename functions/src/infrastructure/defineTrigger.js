@@ -1,6 +1,6 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
-import { FUNCTIONS_REGION } from '../../domain/region.js';
+import { DEFAULT_FUNCTION_OPTIONS } from './functionOptions.js';
 import { convertSnapshot } from './records.js';
 
 /**
@@ -9,7 +9,7 @@ import { convertSnapshot } from './records.js';
  */
 export function defineTrigger({ document, options, handleEvent }) {
   return (dependencies) =>
-    onDocumentCreated({ document, region: FUNCTIONS_REGION, retry: true, ...options }, (event) =>
+    onDocumentCreated({ document, ...DEFAULT_FUNCTION_OPTIONS, retry: true, ...options }, (event) =>
       handleEvent({ ...dependencies, now: dependencies.getNow() }, convertSnapshot(event.data), event.params),
     );
 }

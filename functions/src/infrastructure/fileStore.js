@@ -44,11 +44,10 @@ export function markFileUnreferenced({ firestore, now }, fileKey, transaction) {
   transaction.update(getFileReference(firestore, fileKey), { unreferencedAt: new Date(now) });
 }
 
+/** Uses one commit for each chunk too: Firestore counts deleted documents towards the 10 MiB limit of a commit. */
 export async function deleteFile(firestore, storedFile) {
-  const batch = firestore.batch();
-  listChunkReferences(firestore, storedFile).forEach((reference) => batch.delete(reference));
-  batch.delete(getFileReference(firestore, storedFile.fileKey));
-  await batch.commit();
+  await Promise.all(listChunkReferences(firestore, storedFile).map((reference) => reference.delete()));
+  await getFileReference(firestore, storedFile.fileKey).delete();
 }
 
 export async function deleteFileIfUnreferenced(firestore, storedFile) {

@@ -1,4 +1,5 @@
 import { ACCESS } from '../../domain/access.js';
+import { isCoordinatorMembership } from '../../domain/organisations.js';
 import { getInvoicePdfSchema } from '../../domain/schemas/invoices.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
 import { getRecord } from '../infrastructure/records.js';
@@ -11,14 +12,13 @@ async function canReadInvoice({ firestore, user }, invoice) {
     return true;
   }
   const membership = await getAcceptedMembership(firestore, { orgId: invoice.orgId, userId: user.id });
-  return membership?.role === 'coordinator';
+  return isCoordinatorMembership(membership);
 }
 
 /** Returns `{ name, mime, base64 }` in the caller's language, for the invoice's member or a coordinator. */
 export const getInvoicePdf = defineCallable({
   access: ACCESS.verified,
   schema: getInvoicePdfSchema,
-  options: { memory: '512MiB' },
   async handleRequest(context, { invoiceId }) {
     const invoice = await getRecord(context.firestore.doc(`invoices/${invoiceId}`));
     // Ids are sequential, so one refusal for both cases keeps an organisation's invoice count private.

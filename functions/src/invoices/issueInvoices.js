@@ -95,7 +95,7 @@ function issueDrafts(context, { orgId, invoices: drafts }) {
 export const issueInvoices = defineCallable({
   access: ACCESS.verified,
   schema: issueInvoicesSchema,
-  options: { memory: '512MiB', timeoutSeconds: 120 },
+  options: { timeoutSeconds: 120 },
   // The transaction alone keeps numbers gapless, but twenty that contend for the counter can exhaust their
   // retries. So within an instance, one caller's runs are serialised.
   handleRequest: (context, input) => enqueueRun(context.user.id, () => issueDrafts(context, input)),

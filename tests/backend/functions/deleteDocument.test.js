@@ -1,8 +1,10 @@
+import { WriteBatch } from 'firebase-admin/firestore';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { DAY_MS } from '../../../functions/domain/amsterdamTime.js';
-import { readFile, writeFile } from '../../../functions/src/infrastructure/fileStore.js';
+import { MAX_FILE_BYTES } from '../../../functions/domain/limits.js';
+import { deleteFile, readFile, writeFile } from '../../../functions/src/infrastructure/fileStore.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { backend, callFunction, runSchedule } from '../../support/backend.js';
 import { buildPdfFile, countFileChunks, createDocument } from '../../support/documents.js';
@@ -83,4 +85,16 @@ test('deleteOrphanedFiles keeps the file of a document', async () => {
   await runSchedule('deleteOrphanedFiles', Date.now() + DAY_MS);
 
   assert.equal((await callFunction(user, 'downloadDocument', result)).base64, file.base64);
+});
+
+test('no commit deletes a whole 10 MB file, which would exceed the limit outside the emulator', async (testContext) => {
+  const deleteSpy = testContext.mock.method(WriteBatch.prototype, 'delete');
+
+  await deleteFile(backend.firestore, { fileKey: 'large', sizeBytes: MAX_FILE_BYTES });
+
+  const batches = new Set(deleteSpy.mock.calls.map((call) => call.this));
+  assert.deepEqual(
+    { deleteCount: deleteSpy.mock.callCount(), commitCount: batches.size },
+    { deleteCount: 13, commitCount: 13 },
+  );
 });
