@@ -67,5 +67,18 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['app/**', 'components/*.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=/^(Pressable|Touchable.*|Button|Switch|TextInput|Text)$/]',
+          message: 'Use the counterpart in components/ui, which sets role, target size and colour.',
+        },
+      ],
+    },
+  },
   { files: ['tests/app/**', 'tests/support/app/**'], languageOptions: { globals: globals.jest } },
 ]);

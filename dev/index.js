@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Fragment } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '../app/App.js';
@@ -11,7 +12,7 @@ const { createEnvironment } =
   Platform.OS === 'web' ? require('./browser/environment.js') : require('./phoneEnvironment.js');
 
 const profile = process.env.EXPO_PUBLIC_EMULATOR_PROFILE ?? 'dev';
-const { host, persistence, deviceServices } = createEnvironment();
+const { host, persistence, deviceServices, Root = Fragment } = createEnvironment();
 const services = {
   ...deviceServices,
   firebase: createEmulatorFirebase({ profile, host, persistence }),
@@ -20,10 +21,10 @@ const services = {
 
 function DevelopmentApp() {
   return (
-    <>
+    <Root>
       <App services={services} />
       {!process.env.EXPO_PUBLIC_HIDE_TEST_LOGINS && <TestLoginMenu firebase={services.firebase} />}
-    </>
+    </Root>
   );
 }
 

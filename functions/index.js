@@ -3,6 +3,7 @@ import { createPushSender } from './src/infrastructure/pushSender.js';
 
 export const {
   applyToOrganisation,
+  appointCoordinator,
   cancelShifts,
   checkRosterConflicts,
   correctAccount,
@@ -27,6 +28,7 @@ export const {
   issueInvoices,
   listAccounts,
   listAvailableLocums,
+  listCoordinators,
   listInvoiceProposals,
   listMembers,
   listMembershipDocuments,
