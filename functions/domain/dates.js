@@ -10,7 +10,7 @@ import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the `YYYY-MM-DD` string of a `Date` in the host's time zone. */
-export function formatIsoDate(localDate) {
+function formatIsoDate(localDate) {
   return formatISO(localDate, { representation: 'date' });
 }
 

@@ -6,7 +6,7 @@ import { MAX_YEARS_AHEAD } from './limits.js';
 
 const MIDNIGHT = '00:00';
 
-export function getEndDate({ date, start, end }) {
+function getEndDate({ date, start, end }) {
   return end <= start ? addDaysToDate(date, 1) : date;
 }
 

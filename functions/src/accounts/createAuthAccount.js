@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../domain/amsterdamTime.js';
 import { getRecord } from '../infrastructure/records.js';
 import { createRefusal } from '../infrastructure/refusals.js';
+import { runTransaction } from '../infrastructure/runTransaction.js';
 import { hashText } from './hashText.js';
 
 // Longer than a function may run, so a lock expires only if its holder has crashed.
@@ -8,7 +9,7 @@ const LOCK_DURATION_MS = 4 * MINUTE_MS;
 
 async function runWithEmailLock({ firestore, now }, email, runExclusively) {
   const reference = firestore.doc(`emailLocks/${hashText(email)}`);
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     const lock = await getRecord(reference, transaction);
     if (lock && lock.expiresAt > now) {
       throw createRefusal('aborted', 'TRANSACTION_CONTENTION', `email is locked until expiresAt=${lock.expiresAt}`);

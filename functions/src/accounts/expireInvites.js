@@ -1,5 +1,6 @@
 import { defineSchedule } from '../infrastructure/defineSchedule.js';
 import { listRecords } from '../infrastructure/records.js';
+import { runTransaction } from '../infrastructure/runTransaction.js';
 
 const PAGE_SIZE = 200;
 
@@ -7,7 +8,7 @@ const PAGE_SIZE = 200;
 function expireInvitePage({ firestore, now }) {
   const invites = firestore.collection('invites');
   const overdueQuery = invites.where('status', '==', 'open').where('expiresAt', '<=', new Date(now)).limit(PAGE_SIZE);
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const overdueInvites = await listRecords(overdueQuery, transaction);
     overdueInvites.forEach((invite) => transaction.update(invites.doc(invite.id), { status: 'expired' }));
     return overdueInvites.length;

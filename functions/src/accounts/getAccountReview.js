@@ -1,8 +1,10 @@
 import { ACCESS } from '../../domain/access.js';
 import { removeDuplicates } from '../../domain/arrays.js';
+import { isCoordinatorMembership } from '../../domain/organisations.js';
 import { getAccountReviewSchema } from '../../domain/schemas/accounts.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
 import { getRecordsByIds, listRecords } from '../infrastructure/records.js';
+import { listAcceptedMemberships } from '../organisations/memberships.js';
 import { listProofSummaries } from './proofs.js';
 import { getAccountSummary, getQueueQuery, requireAccount } from './verifiers.js';
 
@@ -42,19 +44,26 @@ async function listHistory(firestore, userId) {
   }));
 }
 
+/** Tells the verifier which organisations a suspension could leave without a coordinator. */
+async function listCoordinatedOrganisations(firestore, userId) {
+  const memberships = await listAcceptedMemberships(firestore, userId);
+  return memberships.filter(isCoordinatorMembership).map(({ orgId, orgName }) => ({ id: orgId, name: orgName }));
+}
+
 /** Returns what a verifier may see of one account: its registration details, register proofs and latest decisions. */
 export const getAccountReview = defineCallable({
   access: ACCESS.verifier,
   schema: getAccountReviewSchema,
   async handleRequest({ firestore }, { userId }) {
     const account = await requireAccount(firestore, userId);
-    const [proofs, history, queue] = await Promise.all([
+    const [proofs, history, coordinatedOrganisations, queue] = await Promise.all([
       listProofSummaries(firestore, userId),
       listHistory(firestore, userId),
+      listCoordinatedOrganisations(firestore, userId),
       account.status === 'pending' ? getQueueState(firestore, account) : null,
     ]);
     const { email, postcode, houseNumber, invitedByName, rejectReason, revision } = account;
     const details = { email, postcode, houseNumber, invitedByName, rejectReason, revision };
-    return { ...getAccountSummary(account), ...details, proofs, history, queue };
+    return { ...getAccountSummary(account), ...details, proofs, history, coordinatedOrganisations, queue };
   },
 });

@@ -2,10 +2,10 @@
 // A reminder's `id` names its subject, so a later run finds it stored and does not send it again.
 import { removeDuplicates } from '../../domain/arrays.js';
 import { addDaysToDate } from '../../domain/dates.js';
+import { EXPIRY_WARNING_DAYS } from '../../domain/documents.js';
 import { getRecordsByIds } from '../infrastructure/records.js';
 
 const OPEN_SHIFT_NOTICE_DAYS = 3;
-const DOCUMENT_NOTICE_DAYS = 30;
 
 function buildDayQuery(collection, status, date) {
   return collection.where('status', '==', status).where('date', '==', date);
@@ -69,7 +69,7 @@ const expiringDocuments = {
     firestore
       .collection('documents')
       .where('expiresOn', '>=', today)
-      .where('expiresOn', '<=', addDaysToDate(today, DOCUMENT_NOTICE_DAYS)),
+      .where('expiresOn', '<=', addDaysToDate(today, EXPIRY_WARNING_DAYS)),
   buildReminders: (documents) =>
     documents.map(({ id, userId, title, expiresOn }) => ({
       id: `expiry_${id}_${expiresOn}`,

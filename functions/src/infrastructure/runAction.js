@@ -1,20 +1,8 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
-
 import { DAY_MS } from '../../domain/amsterdamTime.js';
-import { buildNotification, sendPushes } from './notifications.js';
+import { deliverNotifications } from './deliverNotifications.js';
+import { buildNotification } from './notifications.js';
 import { getRecord } from './records.js';
-
-/** A read on a transaction that lost a lock conflict can fail as INVALID_ARGUMENT. As ABORTED, the SDK retries it. */
-function runRetriedTransaction(firestore, updateFunction) {
-  return firestore.runTransaction((transaction) =>
-    updateFunction(transaction).catch((error) => {
-      if (error.code === GrpcStatus.INVALID_ARGUMENT && error.message.includes('Transaction is invalid or closed')) {
-        error.code = GrpcStatus.ABORTED;
-      }
-      throw error;
-    }),
-  );
-}
+import { runTransaction } from './runTransaction.js';
 
 /**
  * Runs `performAction({ transaction, addNotification })` in one transaction and returns its result.
@@ -28,7 +16,7 @@ export async function runAction(context, performAction) {
   const { firestore, now, user, requestId } = context;
   const receiptReference = requestId && user ? firestore.doc(`requestReceipts/${user.id}_${requestId}`) : null;
 
-  const { result, pushes } = await runRetriedTransaction(firestore, async (transaction) => {
+  const { result, pushes } = await runTransaction(firestore, async (transaction) => {
     const receipt = receiptReference && (await getRecord(receiptReference, transaction));
     if (receipt) {
       return { result: receipt.result, pushes: [] };
@@ -50,6 +38,6 @@ export async function runAction(context, performAction) {
     return { result: actionResult, pushes: queuedPushes };
   });
 
-  await sendPushes(context, pushes);
+  await deliverNotifications(context, pushes);
   return result;
 }

@@ -1,4 +1,5 @@
 import { ACCESS } from '../../domain/access.js';
+import { isCoordinatorMembership } from '../../domain/organisations.js';
 import { shiftIdSchema } from '../../domain/schemas/matching.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
 import { getRecord } from '../infrastructure/records.js';
@@ -13,7 +14,7 @@ async function isLocumCoordinator({ firestore, user }, { organisationId: orgId, 
   const [callerMembership, locumMembership] = await Promise.all(
     [user.id, matchedUserId].map((userId) => getAcceptedMembership(firestore, { orgId, userId })),
   );
-  return callerMembership?.role === 'coordinator' && locumMembership !== null;
+  return isCoordinatorMembership(callerMembership) && locumMembership !== null;
 }
 
 async function findRefusalReason(context, shift) {

@@ -6,10 +6,10 @@ import { cancelShift } from './operations/cancelShift.js';
 import { setResponseStatus } from './operations/changeResponses.js';
 import { setEntryHolder } from './operations/moveEntry.js';
 import { loadMatchDetails, reopenShift } from './operations/reopenShift.js';
-import { addCoordinatorEvents, addPosterEvent } from './state/events.js';
+import { addCoordinatorEvents, addPosterEvent, addShiftEvent } from './state/events.js';
 import { loadOrganisations, loadShiftDetails } from './state/loaders.js';
 import { runPlanningAction } from './state/runPlanningAction.js';
-import { findEntryLockReason, listResponses } from './state/selectors.js';
+import { findEntryLockReason, listResponses, listResponsibleUserIds } from './state/selectors.js';
 
 const ITEMS_PER_TRANSACTION = 500;
 
@@ -43,6 +43,9 @@ function releaseShift(state, shift, userId) {
   const dependsOnPoster = shift.status === 'open' || (shift.status === 'filled' && !shift.rosterEntryId);
   if (shift.posterId === userId && dependsOnPoster) {
     cancelShift(state, shift);
+    for (const recipientId of listResponsibleUserIds(state, shift)) {
+      addShiftEvent(state, shift, { userId: recipientId, kind: 'offer_cancelled', variant: 'released' });
+    }
   }
   if (shift.matchedUserId === userId && !findEntryLockReason(state, shift)) {
     reopenShift(state, shift, { isLocumWithdrawing: true });

@@ -1,5 +1,4 @@
 import { ACCESS } from '../../domain/access.js';
-import { removeDuplicates } from '../../domain/arrays.js';
 import { getResponseId } from '../../domain/ids.js';
 import { getDurationMinutes, hasEnded } from '../../domain/periods.js';
 import { canReplaceResponse } from '../../domain/responseReplacement.js';
@@ -13,7 +12,7 @@ import { processItems } from './processItems.js';
 import { addShiftEvent } from './state/events.js';
 import { loadBookings, loadShiftOwners, loadUsers } from './state/loaders.js';
 import { runPlanningAction } from './state/runPlanningAction.js';
-import { getShiftEntry, isActiveGp, isBooked, isPosterActive, listCoordinatorIds } from './state/selectors.js';
+import { isActiveGp, isBooked, isPosterActive, listResponsibleUserIds } from './state/selectors.js';
 
 /** Returns the caller's profile, after loading everything else into `state`. */
 async function loadResponder(state, shiftIds) {
@@ -67,12 +66,6 @@ function findSkipReason(state, shift, input) {
   return findWindowReason(state, resolveResponseWindow(shift, input));
 }
 
-/** Filling a vacant roster entry is the job of every coordinator, whichever of them offered it. */
-function listRecipientIds(state, shift) {
-  const isVacant = getShiftEntry(state, shift)?.userId === null;
-  return removeDuplicates([shift.posterId, ...(isVacant ? listCoordinatorIds(state, shift.organisationId) : [])]);
-}
-
 function respondToShift(state, shift, responder, input) {
   const replacedResponse = getSentResponse(state, shift);
   if (replacedResponse) {
@@ -84,7 +77,7 @@ function respondToShift(state, shift, responder, input) {
   addResponse(state, { shift, responder, window, message: input.message, createdAt });
 
   const path = `shifts/${shift.id}/responses`;
-  for (const userId of listRecipientIds(state, shift)) {
+  for (const userId of listResponsibleUserIds(state, shift)) {
     addShiftEvent(state, shift, { userId, kind: 'response_received', actor: responder, path });
   }
 }

@@ -4,6 +4,7 @@ import { ACCESS } from '../../domain/access.js';
 import { MINUTE_MS } from '../../domain/amsterdamTime.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
 import { createRefusal } from '../infrastructure/refusals.js';
+import { runTransaction } from '../infrastructure/runTransaction.js';
 import { assertNotLastCoordinator } from '../organisations/lastCoordinator.js';
 import { listAcceptedMemberships } from '../organisations/memberships.js';
 import { eraseAccount } from './eraseAccount.js';
@@ -20,7 +21,7 @@ function assertRecentSignIn({ request, now }) {
 
 /** Suspends the account, so that it creates no data while it is being erased. */
 function markDeletionStarted({ firestore, user, now }) {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     // A suspended coordinator cannot appoint a successor, so they are not required to.
     const memberships = ACCESS.verified(user) ? await listAcceptedMemberships(firestore, user.id, transaction) : [];
     for (const membership of memberships) {

@@ -1,3 +1,4 @@
+import { ACCESS } from '../../domain/access.js';
 import { rewriteUserName } from '../accounts/rewriteUserName.js';
 import { deleteUserFiles } from '../infrastructure/fileStore.js';
 import { getRecordsByIds, iteratePages, listRecords } from '../infrastructure/records.js';
@@ -44,13 +45,13 @@ async function deleteDocuments(firestore, userId) {
   await deleteUserFiles(firestore, userId);
 }
 
-/** A thread stays for its other member, unless that account has been deleted too. */
+/** A thread stays for its other member, unless that account is deleted or being deleted too. */
 async function deleteAbandonedThreads(firestore, userId) {
   const collection = firestore.collection('chatThreads');
   for await (const threads of iteratePages(collection.where('memberIds', 'array-contains', userId))) {
     const otherIds = threads.map((thread) => thread.memberIds.find((memberId) => memberId !== userId));
     const otherUsers = await getRecordsByIds(firestore.collection('users'), otherIds);
-    const abandonedThreads = threads.filter((_, index) => otherUsers[index] === null);
+    const abandonedThreads = threads.filter((_, index) => !otherUsers[index] || ACCESS.beingDeleted(otherUsers[index]));
     await Promise.all(abandonedThreads.map((thread) => deleteWithChildren(collection.doc(thread.id), 'messages')));
   }
 }

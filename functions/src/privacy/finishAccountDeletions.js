@@ -12,8 +12,13 @@ export const finishAccountDeletions = defineSchedule({
   runJob: async (context) => {
     const startedBefore = new Date(context.now - GRACE_PERIOD_MS);
     const query = context.firestore.collection('users').where('deletionStartedAt', '<', startedBefore);
-    for (const account of await listRecords(query)) {
-      await eraseAccount(context, account);
+    const accounts = await listRecords(query);
+
+    // An account that keeps failing must not block the deletion of the others.
+    const outcomes = await Promise.allSettled(accounts.map((account) => eraseAccount(context, account)));
+    const errors = outcomes.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
+    if (errors.length > 0) {
+      throw new AggregateError(errors, `eraseAccount failed for ${errors.length} of ${accounts.length} accounts`);
     }
   },
 });

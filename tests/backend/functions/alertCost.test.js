@@ -21,7 +21,7 @@ async function measureTriggers(poster, dates) {
   return { readCount: readCount - shifts.length, writeCount };
 }
 
-test('a 60-date series costs at most 1.2 times one shift plus 60 reads, busy dates included', async (context) => {
+test('a 60-date series costs at most 1.2 times one shift plus 60 reads, busy dates included', async () => {
   const poster = await createPoster();
   const dates = listFutureDates(60);
   const locums = await Promise.all(Array.from({ length: RECIPIENT_COUNT }, () => createNeighbour(poster)));
@@ -30,7 +30,6 @@ test('a 60-date series costs at most 1.2 times one shift plus 60 reads, busy dat
   const singleCost = await measureTriggers(poster, dates.slice(0, 1));
   const seriesCost = await measureTriggers(poster, dates);
 
-  context.diagnostic(JSON.stringify({ singleCost, seriesCost }));
   assert.equal(singleCost.writeCount, 2 * RECIPIENT_COUNT);
   assert.equal(seriesCost.writeCount, singleCost.writeCount);
   assert.ok(seriesCost.readCount <= 1.2 * singleCost.readCount + 60);

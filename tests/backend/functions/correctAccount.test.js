@@ -1,10 +1,18 @@
+import { Query } from 'firebase-admin/firestore';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createVerifier } from '../../support/accounts.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { callFunction } from '../../support/backend.js';
-import { createUser, findRecords, generateRegisterNumber, readRecord, storeRecord } from '../../support/factories.js';
+import {
+  createUser,
+  findRecords,
+  generateRegisterNumber,
+  readRecord,
+  storeRecord,
+  updateRecord,
+} from '../../support/factories.js';
 
 const NEW_NAME = 'Sanne de Bakker';
 const verifier = await createVerifier();
@@ -94,4 +102,21 @@ test("a correction rewrites only that member's name in a chat thread", async () 
   await correctAccount(user);
 
   assert.deepEqual((await readRecord(`chatThreads/${id}`)).memberNames, { ...memberNames, [user.id]: NEW_NAME });
+});
+
+test('a correction skips a roster entry that gets another holder meanwhile', async (testContext) => {
+  const user = await createUser();
+  const { id } = await storeRecord('rosterEntries', { userId: user.id, userName: user.name });
+  const runQuery = Query.prototype.get;
+  testContext.mock.method(Query.prototype, 'get', async function reassignAfterQuery() {
+    const snapshot = await runQuery.call(this);
+    if (snapshot.docs[0]?.id === id) {
+      await updateRecord(`rosterEntries/${id}`, { userId: 'other', userName: 'Joost Hendriks' });
+    }
+    return snapshot;
+  });
+
+  await correctAccount(user);
+
+  assert.equal((await readRecord(`rosterEntries/${id}`)).userName, 'Joost Hendriks');
 });

@@ -7,7 +7,9 @@ import { buildRegistration, callSignedOut, listAuthUserIds, storeInvite } from '
 import { assertRefusal } from '../../support/assertions.js';
 import { backend, callFunction, runSchedule } from '../../support/backend.js';
 import { createDocument } from '../../support/documents.js';
-import { createMembership, createOrganisation, createUser, findRecords, readRecord } from '../../support/factories.js';
+import { createOrganisation, createUser, findRecords, readRecord, updateRecord } from '../../support/factories.js';
+import { callAsCoordinator, createInvoice, createInvoicingSetup } from '../../support/invoices.js';
+import { addUserToOrganisation } from '../../support/organisations.js';
 import { createActiveUser, dumpDocuments } from '../../support/privacy.js';
 
 function deleteAccount(user, requestFields) {
@@ -29,9 +31,7 @@ async function interruptDeletion(testContext, user, target, methodName) {
 }
 
 async function createCoordinator(organisation, fields) {
-  const user = await createUser(fields);
-  await createMembership(organisation, user, { role: 'coordinator' });
-  return user;
+  return (await addUserToOrganisation(organisation, { role: 'coordinator' }, fields)).user;
 }
 
 describe('after the deletion of an active account', () => {
@@ -116,6 +116,26 @@ test('a chat is deleted with its last member', async () => {
   assert.equal(await readRecord(`chatThreads/${threadId}`), null);
 });
 
+test('a chat is deleted while the deletion of its other member is in progress', async () => {
+  const [user, colleague] = await Promise.all([createUser(), createUser()]);
+  const { threadId } = await callFunction(user, 'openThread', { userId: colleague.id });
+  await updateRecord(`users/${colleague.id}`, { status: 'suspended', deletionStartedAt: new Date() });
+
+  await deleteAccount(user);
+
+  assert.equal(await readRecord(`chatThreads/${threadId}`), null);
+});
+
+test('paying the invoice of a deleted account leaves its inbox empty', async () => {
+  const setup = await createInvoicingSetup();
+  const invoice = await createInvoice(setup);
+  await deleteAccount(setup.member);
+
+  await callAsCoordinator(setup, 'markInvoicesPaid', { invoiceIds: [invoice.id] });
+
+  assert.deepEqual(await findRecords('notifications', { userId: setup.member.id }), []);
+});
+
 test('deleteAccount refuses a sign-in that is over five minutes old', async () => {
   const user = await createUser();
   const auth = { uid: user.id, token: { auth_time: Date.now() / 1000 - 301 } };
@@ -169,6 +189,20 @@ test('finishAccountDeletions finishes an interrupted deletion', async (testConte
   await interruptDeletion(testContext, user, backend.auth, 'deleteUser');
 
   await runSchedule('finishAccountDeletions', Date.now() + DAY_MS);
+
+  await assertDeleted(user);
+});
+
+test('finishAccountDeletions erases the other accounts when one fails', async (testContext) => {
+  const [failingUser, user] = await Promise.all(
+    [1, 2].map((instant) => createUser({ status: 'suspended', deletionStartedAt: new Date(instant) })),
+  );
+  const deleteUser = backend.auth.deleteUser.bind(backend.auth);
+  testContext.mock.method(backend.auth, 'deleteUser', (userId) =>
+    userId === failingUser.id ? Promise.reject(new Error('Injected fault')) : deleteUser(userId),
+  );
+
+  await assert.rejects(runSchedule('finishAccountDeletions'), /failed for 1 of 2/);
 
   await assertDeleted(user);
 });

@@ -7,7 +7,9 @@ import { createVerifier } from '../../support/accounts.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { callFunction } from '../../support/backend.js';
 import { createDocument } from '../../support/documents.js';
-import { createUser } from '../../support/factories.js';
+import { createMembership, createOrganisation, createUser } from '../../support/factories.js';
+import { createCoordinatedOrganisation } from '../../support/organisations.js';
+import { listIds } from '../../support/planning.js';
 
 const verifier = await createVerifier();
 const verifiedUser = await createUser({ name: 'André Yılmaz', pushToken: 'token' });
@@ -24,10 +26,6 @@ function listAccounts(input) {
 
 function getAccountReview({ id }) {
   return callFunction(verifier, 'getAccountReview', { userId: id });
-}
-
-function listIds(records) {
-  return records.map((record) => record.id);
 }
 
 test('the pages of the queue hold every pending account, oldest first', async () => {
@@ -103,6 +101,15 @@ test('a review names who made the latest decision', async () => {
   const { history } = await getAccountReview(user);
 
   assert.deepEqual([history[0].action, history[0].actorName], ['account_reinstated', verifier.name]);
+});
+
+test('a review lists only the organisations that the account coordinates', async () => {
+  const { organisation, coordinator } = await createCoordinatedOrganisation();
+  await createMembership(await createOrganisation(), coordinator);
+
+  const { coordinatedOrganisations } = await getAccountReview(coordinator);
+
+  assert.deepEqual(coordinatedOrganisations, [{ id: organisation.id, name: organisation.name }]);
 });
 
 test('a review of an unknown account is refused', () =>

@@ -1,18 +1,26 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createVerifier } from '../../support/accounts.js';
 import { createAlertScenario, listInbox, listPushPayloads, postShift } from '../../support/alerts.js';
 import { backend, callFunction } from '../../support/backend.js';
-import { createPoster, createShift, createUser, updateRecord } from '../../support/factories.js';
+import { createOrganisation, createPoster, createShift, createUser, updateRecord } from '../../support/factories.js';
+import { addUserToOrganisation } from '../../support/organisations.js';
 
 const FAULTY_SENDERS = {
   fails: () => Promise.reject(new Error('Endpoint unavailable')),
   hangs: () => new Promise(() => {}),
 };
 
+/** Returns the spy on `send`. The logger's warning about the failure is kept out of the test output. */
+function mockSender(testContext, send) {
+  testContext.mock.method(process.stderr, 'write', () => true);
+  return testContext.mock.method(backend.push, 'send', send);
+}
+
 for (const [fault, send] of Object.entries(FAULTY_SENDERS)) {
   test(`a sender that ${fault} fails no action and loses no inbox row`, async (context) => {
-    const sendSpy = context.mock.method(backend.push, 'send', send);
+    const sendSpy = mockSender(context, send);
     const poster = await createPoster({ pushToken: `ios:${fault}` });
     const shiftIds = [(await createShift(poster)).id];
 
@@ -25,7 +33,7 @@ for (const [fault, send] of Object.entries(FAULTY_SENDERS)) {
 }
 
 test('a sender that fails loses no alert', async (context) => {
-  context.mock.method(backend.push, 'send', FAULTY_SENDERS.fails);
+  mockSender(context, FAULTY_SENDERS.fails);
   const { poster, locum } = await createAlertScenario();
 
   await postShift(poster);
@@ -56,4 +64,23 @@ test('switching off another category keeps the pushes of alerts', async () => {
   await postShift(poster);
 
   assert.equal(listPushPayloads(locum).length, 1);
+});
+
+test("a suspended coordinator gets no push with an applicant's name", async () => {
+  const organisation = await createOrganisation();
+  const userFields = { status: 'suspended', pushToken: 'ios:coordinator' };
+  const { user } = await addUserToOrganisation(organisation, { role: 'coordinator' }, userFields);
+  const application = { orgId: organisation.id, motivation: 'Graag avonden', documentIds: [] };
+
+  await callFunction(await createUser(), 'applyToOrganisation', application);
+
+  assert.deepEqual(listPushPayloads(user), []);
+});
+
+test('a user gets a push about their own suspension', async () => {
+  const user = await createUser({ pushToken: 'ios:suspended' });
+
+  await callFunction(await createVerifier(), 'reviewAccount', { userId: user.id, status: 'suspended' });
+
+  assert.equal(listPushPayloads(user).length, 1);
 });

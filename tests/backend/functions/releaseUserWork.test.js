@@ -20,6 +20,7 @@ import {
   createOffer,
   createRosterTeam,
   createTakeover,
+  findNotification,
   MORNING,
   offerEntry,
   readEntry,
@@ -157,4 +158,15 @@ test('undoing a takeover after the previous holder left makes the entry vacant a
 
   assertFields(await readEntry(entry), { userId: null, isOffered: false });
   assert.equal((await readShift(shift)).status, 'cancelled');
+});
+
+test('the other coordinators hear that the offer of a vacant entry ends when its poster leaves', async () => {
+  const { organisation, coordinator, addMember } = await createRosterTeam();
+  const otherCoordinator = await addMember({}, { role: 'coordinator' });
+  await offerEntry(coordinator, await createRosterEntry(organisation, null));
+
+  await leaveOrganisation(coordinator, organisation);
+
+  const { title } = await findNotification(otherCoordinator, 'offer_cancelled');
+  assert.equal(title, 'A vacant shift is no longer on offer');
 });

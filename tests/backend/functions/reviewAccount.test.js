@@ -5,15 +5,12 @@ import { createVerifier } from '../../support/accounts.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { backend, callFunction } from '../../support/backend.js';
 import { createPoster, createShift, createUser, findRecords, readRecord } from '../../support/factories.js';
+import { listNotificationKinds } from '../../support/organisations.js';
 
 const verifier = await createVerifier();
 
 function reviewAccount(user, status, fields = {}) {
   return callFunction(verifier, 'reviewAccount', { userId: user.id, status, reason: 'Onleesbaar', ...fields });
-}
-
-async function listNotificationKinds(user) {
-  return (await findRecords('notifications', { userId: user.id })).map((notification) => notification.kind);
 }
 
 for (const [initialStatus, status, expectedKind] of [

@@ -1,7 +1,9 @@
 // Questions about the loaded state. Each names the loader that it depends on, and changes nothing.
 import { ACCESS } from '../../../domain/access.js';
+import { removeDuplicates } from '../../../domain/arrays.js';
 import { findConflictingBooking, mergeBookings } from '../../../domain/bookings.js';
 import { getMembershipId } from '../../../domain/ids.js';
+import { isCoordinatorMembership } from '../../../domain/organisations.js';
 import { hasEnded } from '../../../domain/periods.js';
 import { getCoverage } from '../../../domain/responses.js';
 
@@ -23,8 +25,14 @@ export function getShiftEntry(state, shift) {
 export function listCoordinatorIds(state, orgId) {
   return state.memberships
     .filter((membership) => membership.orgId === orgId)
-    .filter((membership) => membership.status === 'accepted' && membership.role === 'coordinator')
+    .filter(isCoordinatorMembership)
     .map((membership) => membership.userId);
+}
+
+/** Returns the poster and, for a vacant roster entry, every coordinator. Needs `loadShiftOwners`. */
+export function listResponsibleUserIds(state, shift) {
+  const isVacant = getShiftEntry(state, shift)?.userId === null;
+  return removeDuplicates([shift.posterId, ...(isVacant ? listCoordinatorIds(state, shift.organisationId) : [])]);
 }
 
 /** True for a verified user who is an accepted member of `orgId`, unless that is null. Needs `loadUsers`. */
