@@ -1,7 +1,9 @@
 // Checks the output of `npm run export`.
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { test } from 'node:test';
+
+const MAX_ANDROID_EXPORT_BYTES = 8_000_000;
 
 function readExportedJson(filePath) {
   return JSON.parse(readFileSync(`dist/${filePath}`, 'utf8'));
@@ -23,3 +25,13 @@ for (const platform of ['ios', 'android']) {
     );
   });
 }
+
+test('the android bytecode and assets total at most 8.0 MB', () => {
+  const { bundle, assets } = fileMetadata.android;
+  const filePaths = [bundle, ...assets.map((asset) => asset.path)];
+  const byteCount = filePaths.reduce((total, filePath) => total + statSync(`dist/${filePath}`).size, 0);
+  assert.ok(
+    byteCount <= MAX_ANDROID_EXPORT_BYTES,
+    `byteCount=${byteCount}, expected at most ${MAX_ANDROID_EXPORT_BYTES}`,
+  );
+});
