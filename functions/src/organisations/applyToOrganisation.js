@@ -8,6 +8,7 @@ import { createRefusal } from '../infrastructure/refusals.js';
 import { runAction } from '../infrastructure/runAction.js';
 import { assertOwnDocuments } from './attachedDocuments.js';
 import { listCoordinatorIds } from './memberships.js';
+import { requireOrganisation } from './requireOrganisation.js';
 
 function assertCanApply(membership) {
   if (isActiveMembership(membership)) {
@@ -25,13 +26,10 @@ export const applyToOrganisation = defineCallable({
       const { firestore, user, now } = context;
       const membershipReference = firestore.doc(`memberships/${getMembershipId(orgId, user.id)}`);
       const [organisation, membership, coordinatorIds] = await Promise.all([
-        getRecord(firestore.doc(`organisations/${orgId}`), transaction),
+        requireOrganisation(firestore, orgId, transaction),
         getRecord(membershipReference, transaction),
         listCoordinatorIds(firestore, orgId, transaction),
       ]);
-      if (!organisation) {
-        throw createRefusal('not-found', 'ORGANISATION_NOT_FOUND', `orgId=${orgId} does not exist`);
-      }
       assertCanApply(membership);
       await assertOwnDocuments(context, documentIds, transaction);
 

@@ -8,6 +8,7 @@ import { listRecords } from '../infrastructure/records.js';
 import { createRefusal } from '../infrastructure/refusals.js';
 import { runAction } from '../infrastructure/runAction.js';
 import { buildOrganisationDetails } from './buildOrganisationDetails.js';
+import { buildAppointmentNotification } from './coordinators.js';
 import { requireVerifiedUser } from './membershipAccess.js';
 
 const INITIAL_BILLING = {
@@ -52,12 +53,7 @@ export const createOrganisation = defineCallable({
           decidedAt: createdAt,
         }),
       );
-      addNotification({
-        userId: coordinatorId,
-        kind: 'coordinator_appointed',
-        path: `organisations/${orgId}/console`,
-        parameters: { orgName: organisation.name },
-      });
+      addNotification(buildAppointmentNotification({ orgId, orgName: organisation.name, userId: coordinatorId }));
       return { orgId };
     }),
 });

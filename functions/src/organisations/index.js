@@ -1,6 +1,8 @@
 export { applyToOrganisation } from './applyToOrganisation.js';
+export { appointCoordinator } from './appointCoordinator.js';
 export { createOrganisation } from './createOrganisation.js';
 export { endMembership } from './endMembership.js';
+export { listCoordinators } from './listCoordinators.js';
 export { listMembers } from './listMembers.js';
 export { listMembershipDocuments } from './listMembershipDocuments.js';
 export { reviewMembership } from './reviewMembership.js';

@@ -2,14 +2,12 @@ import { ACCESS } from '../../domain/access.js';
 import { setMemberRoleSchema } from '../../domain/schemas/organisations.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
 import { runAction } from '../infrastructure/runAction.js';
+import { buildAppointmentNotification } from './coordinators.js';
 import { assertNotLastCoordinator } from './lastCoordinator.js';
 import { assertMembershipStatus, requireManagedMembership, requireVerifiedUser } from './membershipAccess.js';
 
-function buildRoleNotification({ orgId, orgName, userId }, role) {
-  const fields = { userId, parameters: { orgName } };
-  return role === 'coordinator'
-    ? { ...fields, kind: 'coordinator_appointed', path: `organisations/${orgId}/console` }
-    : { ...fields, kind: 'coordinator_removed', path: `organisation?orgId=${orgId}` };
+function buildDemotionNotification({ orgId, orgName, userId }) {
+  return { userId, kind: 'coordinator_removed', path: `organisation?orgId=${orgId}`, parameters: { orgName } };
 }
 
 export const setMemberRole = defineCallable({
@@ -28,7 +26,9 @@ export const setMemberRole = defineCallable({
 
       transaction.update(firestore.doc(`memberships/${membershipId}`), { role });
       if (membership.role !== role && membership.userId !== user.id) {
-        addNotification(buildRoleNotification(membership, role));
+        addNotification(
+          role === 'coordinator' ? buildAppointmentNotification(membership) : buildDemotionNotification(membership),
+        );
       }
       return { membershipId };
     }),
