@@ -3,9 +3,9 @@ import ngeohash from 'ngeohash';
 const EARTH_RADIUS_KM = 6371;
 const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 const GEOHASH_PRECISIONS = [3, 4, 5];
-// 19 cells keep the search query under Firestore's limit of 100 filters in disjunctive normal form.
-const MAX_CELL_COUNT = 19;
-// Absorbs the error of treating a cell as a flat rectangle.
+// The longest cell list that firestore.rules accepts in a document.
+const MAX_STORED_CELL_COUNT = 19;
+// Absorbs the error of treating a cell or a bounding box as a flat rectangle.
 const RADIUS_MARGIN_FACTOR = 1.01;
 
 function convertToRadians(degrees) {
@@ -29,29 +29,33 @@ export function getGeohashes({ lat, lon }) {
   return GEOHASH_PRECISIONS.map((precision) => ngeohash.encode(lat, lon, precision));
 }
 
+/** Returns `{ minLat, minLon, maxLat, maxLon }`, which contains the whole circle. */
+export function getBoundingBox({ lat, lon }, radiusKm) {
+  const latitudeSpan = (radiusKm * RADIUS_MARGIN_FACTOR) / KM_PER_DEGREE;
+  const longitudeSpan = latitudeSpan / Math.cos(convertToRadians(lat));
+  return {
+    minLat: lat - latitudeSpan,
+    minLon: lon - longitudeSpan,
+    maxLat: lat + latitudeSpan,
+    maxLon: lon + longitudeSpan,
+  };
+}
+
 function listIntersectingCells(centre, radiusKm, precision) {
-  const latitudeSpan = radiusKm / KM_PER_DEGREE;
-  const longitudeSpan = latitudeSpan / Math.cos(convertToRadians(centre.lat));
-  const boundingBoxCells = ngeohash.bboxes(
-    centre.lat - latitudeSpan,
-    centre.lon - longitudeSpan,
-    centre.lat + latitudeSpan,
-    centre.lon + longitudeSpan,
-    precision,
-  );
-  return boundingBoxCells.filter((cell) => {
+  const box = getBoundingBox(centre, radiusKm);
+  return ngeohash.bboxes(box.minLat, box.minLon, box.maxLat, box.maxLon, precision).filter((cell) => {
     const [minLat, minLon, maxLat, maxLon] = ngeohash.decode_bbox(cell);
     const nearestPoint = { lat: clampValue(centre.lat, minLat, maxLat), lon: clampValue(centre.lon, minLon, maxLon) };
-    return getDistanceKm(centre, nearestPoint) <= radiusKm;
+    return getDistanceKm(centre, nearestPoint) <= radiusKm * RADIUS_MARGIN_FACTOR;
   });
 }
 
-/** Returns the cells that cover a circle, at the finest stored precision that needs at most 19. */
-export function getCoveringCells(centre, radiusKm) {
+/** Returns the cells that cover a circle, at the finest stored precision that needs at most `maxCellCount`. */
+export function getCoveringCells(centre, radiusKm, maxCellCount = MAX_STORED_CELL_COUNT) {
   let coveringCells = [];
   for (const precision of GEOHASH_PRECISIONS) {
-    const cells = listIntersectingCells(centre, radiusKm * RADIUS_MARGIN_FACTOR, precision);
-    if (cells.length > MAX_CELL_COUNT) {
+    const cells = listIntersectingCells(centre, radiusKm, precision);
+    if (cells.length > maxCellCount) {
       break;
     }
     coveringCells = cells;

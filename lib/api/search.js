@@ -1,26 +1,52 @@
 // Search merges several sources by date: the public offer near a point, and each of the user's organisations.
-// A source is `{ organisationId, cursor }`, with a null `organisationId` for the public offer.
+// A source is `{ organisationId, cursor, readCount }`, with a null `organisationId` for the public offer.
 import { collection, query, where } from 'firebase/firestore';
 
-import { getCoveringCells, getDistanceKm } from '../../functions/domain/geo.js';
+import { getBoundingBox, getCoveringCells, getDistanceKm } from '../../functions/domain/geo.js';
 import { comparePeriods } from '../../functions/domain/periods.js';
 import { fetchPage } from './records.js';
 
-function getCursorPeriod({ cursor: [date, start] }) {
-  return { date, start };
+// Firestore allows 100 filters and sort orders in disjunctive normal form: here 9 filters a cell, and 5 sort orders.
+export const MAX_SEARCH_CELL_COUNT = 10;
+const MIN_PAGE_SIZE = 30;
+const MAX_PAGE_SIZE = 480;
+
+function getCursorFields({ cursor: [date, start, lat, lon, id] }) {
+  return { date, start, lat, lon, id };
 }
 
-async function fetchSourcePage(firebase, scope, { organisationId, cursor }) {
-  const shiftsQuery = query(
+/** The order of the query. It has no ties, so a later page never inserts a shift above one that is shown. */
+export function compareSearchOrder(left, right) {
+  const idOrder = Number(left.id > right.id) - Number(left.id < right.id);
+  return comparePeriods(left, right) || left.lat - right.lat || left.lon - right.lon || idOrder;
+}
+
+/** The cells limit the index entries that Firestore scans, and the bounding box the documents that it returns. */
+function createSourceQuery(firebase, scope, organisationId) {
+  const { minLat, minLon, maxLat, maxLon } = getBoundingBox(scope, scope.radiusKm);
+  return query(
     collection(firebase.firestore, 'shifts'),
     where('status', '==', 'open'),
     where('organisationId', '==', organisationId),
-    where('geohashes', 'array-contains-any', getCoveringCells(scope, scope.radiusKm)),
+    where('geohashes', 'array-contains-any', getCoveringCells(scope, scope.radiusKm, MAX_SEARCH_CELL_COUNT)),
+    where('lat', '>=', minLat),
+    where('lat', '<=', maxLat),
+    where('lon', '>=', minLon),
+    where('lon', '<=', maxLon),
     where('date', '>=', scope.dateFrom),
     ...(scope.dateTo ? [where('date', '<=', scope.dateTo)] : []),
   );
-  const { items, nextCursor } = await fetchPage(shiftsQuery, { orderFields: ['date', 'start'], cursor });
-  return { items, source: { organisationId, cursor: nextCursor } };
+}
+
+/** Each page doubles what has been read, so a filter that matches few shifts needs few round trips. */
+async function fetchSourcePage(firebase, scope, { organisationId, cursor, readCount = 0 }) {
+  const { items, nextCursor } = await fetchPage(createSourceQuery(firebase, scope, organisationId), {
+    // A cursor has to include every field that has a range filter.
+    orderFields: ['date', 'start', 'lat', 'lon'],
+    cursor,
+    pageSize: Math.min(Math.max(readCount, MIN_PAGE_SIZE), MAX_PAGE_SIZE),
+  });
+  return { items, source: { organisationId, cursor: nextCursor, readCount: readCount + items.length } };
 }
 
 /**
@@ -36,7 +62,7 @@ export async function fetchSearchPage(firebase, scope, cursor) {
 
   const remainingSources = [...pages.map((page) => page.source), ...unreadSources]
     .filter((source) => source.cursor !== null)
-    .sort((left, right) => comparePeriods(getCursorPeriod(left), getCursorPeriod(right)));
+    .sort((left, right) => compareSearchOrder(getCursorFields(left), getCursorFields(right)));
   return {
     items: pages.flatMap((page) => page.items).filter((shift) => getDistanceKm(scope, shift) <= scope.radiusKm),
     nextCursor: remainingSources.length > 0 ? remainingSources : null,
@@ -45,7 +71,9 @@ export async function fetchSearchPage(firebase, scope, cursor) {
 
 /** Returns the shifts of `pages` in date order, up to where every source has been read. */
 export function mergeSearchPages(pages) {
-  const shifts = pages.flatMap((page) => page.items).sort(comparePeriods);
+  const shifts = pages.flatMap((page) => page.items).sort(compareSearchOrder);
   const slowestSource = pages.at(-1).nextCursor?.[0];
-  return slowestSource ? shifts.filter((shift) => comparePeriods(shift, getCursorPeriod(slowestSource)) <= 0) : shifts;
+  return slowestSource
+    ? shifts.filter((shift) => compareSearchOrder(shift, getCursorFields(slowestSource)) <= 0)
+    : shifts;
 }

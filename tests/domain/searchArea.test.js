@@ -1,0 +1,34 @@
+import * as fc from 'fast-check';
+import { test } from 'node:test';
+
+import { getBoundingBox, getCoveringCells, getDistanceKm, getGeohashes } from '../../functions/domain/geo.js';
+import { MAX_RADIUS_KM } from '../../functions/domain/limits.js';
+import { MAX_SEARCH_CELL_COUNT } from '../../lib/api/search.js';
+
+const POINTS_IN_COUNTRY = fc
+  .tuple(fc.nat(2900), fc.nat(4000))
+  .map(([latOffset, lonOffset]) => ({ lat: 50.7 + latOffset / 1000, lon: 3.3 + lonOffset / 1000 }));
+
+/** Asserts `predicate(centre, radiusKm, point)` for points that lie exactly on the circle. */
+function assertOnCircles(predicate) {
+  const property = fc.property(POINTS_IN_COUNTRY, POINTS_IN_COUNTRY, (centre, point) => {
+    const radiusKm = getDistanceKm(centre, point);
+    fc.pre(radiusKm <= MAX_RADIUS_KM);
+    return predicate(centre, radiusKm, point);
+  });
+  fc.assert(property, { seed: 2027, numRuns: 2000 });
+}
+
+test('the bounding box contains the whole circle', () => {
+  assertOnCircles((centre, radiusKm, { lat, lon }) => {
+    const { minLat, minLon, maxLat, maxLon } = getBoundingBox(centre, radiusKm);
+    return lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon;
+  });
+});
+
+test('the cells that a search query may hold cover a circle of any allowed radius', () => {
+  assertOnCircles((centre, radiusKm, point) => {
+    const cells = getCoveringCells(centre, radiusKm, MAX_SEARCH_CELL_COUNT);
+    return cells.length <= MAX_SEARCH_CELL_COUNT && getGeohashes(point).some((geohash) => cells.includes(geohash));
+  });
+});
