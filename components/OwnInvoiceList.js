@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ACCESS } from '../functions/domain/access.js';
 import { listMissingBillingDetails } from '../functions/domain/invoices.js';
 import { sumTotalCents } from '../functions/domain/invoiceTotals.js';
 import { useAccount } from '../hooks/account.js';
@@ -19,7 +18,7 @@ function MissingBillingAlert() {
   const navigation = useNavigation();
   const account = useAccount();
   const missingDetails = listMissingBillingDetails(account.billing);
-  if (missingDetails.length === 0 || !ACCESS.verifiedGp(account)) {
+  if (missingDetails.length === 0) {
     return null;
   }
   return (

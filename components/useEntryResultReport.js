@@ -1,9 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import { sortEntries } from '../functions/domain/rosterPlanning.js';
+import { SHIFT_TYPE_STYLES } from '../lib/design/shiftStyles.js';
+import { formatDateTitle } from '../lib/format/dates.js';
+import { formatEntryTitle } from '../lib/format/rosterEntries.js';
+import { joinDetails } from '../lib/format/text.js';
 import { useSheets } from '../providers/SheetProvider.js';
-import { SkippedEntriesSheet } from './SkippedEntriesSheet.js';
+import { SkippedItemsSheet } from './SkippedItemsSheet.js';
 import { showSuccessToast } from './ui/index.js';
+
+function buildSkippedItem(entry) {
+  return {
+    id: entry.id,
+    reason: entry.reason,
+    rowProps: {
+      ...SHIFT_TYPE_STYLES[entry.type],
+      title: formatEntryTitle(entry),
+      detail: joinDetails(formatDateTitle(entry.date, 'shortDate'), entry.userName),
+    },
+  };
+}
 
 /**
  * Returns `reportResult(result, entries)` for a roster callable that was sent `entries`: a toast with the
@@ -14,15 +30,16 @@ export function useEntryResultReport(doneKey) {
   const { openSheet } = useSheets();
 
   return function reportResult({ entryIds, skipped }, entries) {
-    const doneTitle = t(doneKey, { count: entryIds.length });
+    const successMessage = entryIds.length > 0 ? t(doneKey, { count: entryIds.length }) : null;
     if (skipped.length === 0) {
-      showSuccessToast(doneTitle);
+      showSuccessToast(successMessage);
       return;
     }
     const skippedEntries = skipped.map(({ id, reason }) => ({ ...entries.find((entry) => entry.id === id), reason }));
-    openSheet(SkippedEntriesSheet, {
-      doneTitle: entryIds.length > 0 ? doneTitle : null,
-      entries: sortEntries(skippedEntries),
+    openSheet(SkippedItemsSheet, {
+      title: t('rosterSkipped.title', { count: skipped.length }),
+      successMessage,
+      items: sortEntries(skippedEntries).map(buildSkippedItem),
     });
   };
 }

@@ -23,6 +23,10 @@ const ORGANISATIONS = {
       youssef:
         'Sinds dit najaar woon ik in De Bilt. Ik heb drie jaar ervaring op de huisartsenpost en doe graag twee avonden en één nacht per maand.',
     },
+    formerMemberIds: ['femke'],
+    rejectReasonsByUserId: {
+      ruben: 'We vragen dat je binnen een half uur op de post kunt zijn. Vanuit Amsterdam lukt dat niet.',
+    },
   },
   eemzicht: {
     details: { name: 'Spoedpost Eemzicht', address: 'Proeflaan 3', postcode: '3813 AB', kvkNumber: '00000102' },
@@ -35,17 +39,32 @@ const ORGANISATIONS = {
     details: { name: 'Huisartsenpost Amstelkade', address: 'Modelkade 80', postcode: '1078 AB', kvkNumber: '00000103' },
     ageDays: 10,
     coordinatorId: 'ruben',
-    memberIds: [],
-    motivationsByUserId: {},
+  },
+  // Its only coordinator is suspended.
+  soestduinen: {
+    details: { name: 'Spoedpost Soestduinen', address: 'Schetsweg 5', postcode: '3768 AB', kvkNumber: '00000104' },
+    ageDays: 60,
+    coordinatorId: 'bram',
   },
 };
 
-function listMembershipFields({ coordinatorId, memberIds, motivationsByUserId }, joinedAt) {
+function listMembershipFields(
+  { coordinatorId, memberIds = [], formerMemberIds = [], motivationsByUserId = {}, rejectReasonsByUserId = {} },
+  joinedAt,
+) {
   const appliedAt = new Date(Date.now() - APPLICATION_AGE_MS);
   const acceptedFields = { status: 'accepted', createdAt: joinedAt, decidedAt: joinedAt };
   return [
     { userId: coordinatorId, role: 'coordinator', ...acceptedFields },
     ...memberIds.map((userId) => ({ userId, ...acceptedFields })),
+    ...formerMemberIds.map((userId) => ({ userId, ...acceptedFields, status: 'left', documentIds: [] })),
+    ...Object.entries(rejectReasonsByUserId).map(([userId, rejectReason]) => ({
+      userId,
+      status: 'rejected',
+      rejectReason,
+      createdAt: appliedAt,
+      decidedAt: appliedAt,
+    })),
     ...Object.entries(motivationsByUserId).map(([userId, motivation]) => ({
       userId,
       motivation,

@@ -15,6 +15,7 @@ const FORMS = [
   { userId: 'sanne', yearsAgo: 2, status: 'approved', extraHours: 284 },
   { userId: 'sanne', yearsAgo: 3, status: 'approved', extraHours: 196 },
   { userId: 'marieke', yearsAgo: 2, status: 'approved', extraHours: 118 },
+  { userId: 'femke', yearsAgo: 2, status: 'approved', extraHours: 96 },
   { userId: 'eva', yearsAgo: 1, status: 'submitted', extraHours: 0 },
   {
     userId: 'lotte',

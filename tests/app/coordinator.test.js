@@ -10,7 +10,7 @@ async function createOrganisationWithColleague(membershipFields) {
   const colleague = await backend.createUser({ name: 'André Yılmaz' });
   await backend.createMembership(organisation, coordinator, { role: 'coordinator' });
   const membership = await backend.createMembership(organisation, colleague, membershipFields);
-  return { organisationPath: `organisations/${organisation.id}`, coordinator, colleague, membership };
+  return { organisation, organisationPath: `organisations/${organisation.id}`, coordinator, colleague, membership };
 }
 
 test('acceptance check 10: an applicant whom the coordinator accepts sees the hub with its sections', async () => {
@@ -60,7 +60,7 @@ test('the settings form saves a typed rate and a new post', async () => {
 });
 
 test('a verifier creates an organisation and appoints its first coordinator', async () => {
-  const verifier = await backend.createUser({ role: 'staff', isVerifier: true });
+  const verifier = await backend.createVerifier();
   const coordinator = await backend.createUser({ name: `Pieter x${backend.generateTestId()}` });
   const name = `Spoedpost ${backend.generateTestId()}`;
   await renderApp({ user: verifier, path: 'new-organisation' });
@@ -78,4 +78,37 @@ test('a verifier creates an organisation and appoints its first coordinator', as
   expect(await backend.findRecords('memberships', { userId: coordinator.id })).toMatchObject([
     { orgName: name, role: 'coordinator' },
   ]);
+});
+
+test('a verifier appoints a coordinator when the only one is suspended', async () => {
+  const { coordinator, membership } = await createOrganisationWithColleague();
+  const successor = await backend.createUser({ name: `Zoë ${backend.generateTestId()}` });
+  await backend.updateRecord(`users/${coordinator.id}`, { status: 'suspended' });
+  await renderApp({ user: await backend.createVerifier(), path: `verifier/accounts/${coordinator.id}` });
+
+  await pressButton(/Spoedpost Testdam/);
+  await pressButton('Coördinator aanwijzen');
+  await typeText('Naam, e-mail of BIG-nummer', successor.registerNumber);
+  await pressButton(new RegExp(successor.name));
+  await pressButton('Coördinator maken');
+
+  await screen.findByText(`${successor.name} is nu coördinator`);
+  expect(await backend.findRecords('memberships', { userId: successor.id })).toMatchObject([
+    { orgId: membership.orgId, role: 'coordinator' },
+  ]);
+});
+
+test('accepting an application opens the next one', async () => {
+  const { organisation, organisationPath, coordinator, colleague } = await createOrganisationWithColleague({
+    status: 'applied',
+  });
+  await backend.createMembership(organisation, await backend.createUser({ name: 'Lotte Smit' }), { status: 'applied' });
+  await renderApp({ user: coordinator, path: `${organisationPath}/applications` });
+  await pressButton(new RegExp(colleague.name));
+
+  await pressButton('Accepteren');
+  await screen.findByText('André Yılmaz is nu lid');
+  await pressButton('Accepteren');
+
+  expect(await screen.findByText('Lotte Smit is nu lid')).toBeOnTheScreen();
 });

@@ -39,14 +39,14 @@ test('after a restart in airplane mode, the roster shows from cache and cannot b
   expect(screen.getByRole('button', { name: 'Ter overname aanbieden' })).toBeDisabled();
 });
 
-test("a coordinator reaches the responses to a member's offer", async () => {
+test("a coordinator reaches the responses to a member's offer from the console", async () => {
   const { organisation, coordinator, member } = await backend.createInvoicingSetup();
   const colleague = await backend.createBillableMember(organisation, { name: 'Joost Hendriks' });
   const shift = await backend.createShift(member, { organisationId: organisation.id, post: 'Visitearts' });
   await backend.createResponse(colleague, shift);
-  await renderApp({ user: coordinator, path: 'organisation?section=offer' });
+  await renderApp({ user: coordinator, path: `organisations/${organisation.id}/console` });
 
-  await pressTab('Met reacties');
+  await pressButton(/^Diensten met reacties/);
   await pressButton(/^1 reactie, Visitearts/);
 
   expect(await screen.findByLabelText('Toewijzen aan Joost Hendriks')).toBeOnTheScreen();

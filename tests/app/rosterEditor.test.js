@@ -61,7 +61,7 @@ test('a month is made from one week, published and offered in at most 10 taps fr
   expect(tapCount).toBeLessThanOrEqual(10);
 });
 
-test('assigning costs one tap an entry, and taps that do not wait for a reply all land', async () => {
+test('three taps in quick succession assign three entries', async () => {
   const setup = await backend.createInvoicingSetup();
   const dates = [MONDAY, TUESDAY, WEDNESDAY];
   await Promise.all(dates.map((date) => createDraft(setup, null, { date })));
@@ -128,7 +128,7 @@ test('an edited end time is saved', async () => {
   });
 });
 
-test('a long press starts a selection, and only the selected entries are deleted', async () => {
+test('deleting after a long press removes only the selected entries', async () => {
   const setup = await backend.createInvoicingSetup();
   await createDraft(setup, null, { post: 'Regiearts' });
   await createDraft(setup, null, { post: 'Visitearts', date: TUESDAY });

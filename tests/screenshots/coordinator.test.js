@@ -8,9 +8,11 @@ function defineConsoleScene(name, subpath, scene) {
   defineScene(name, { userId: 'pieter', path: `organisations/rijnstreek/${subpath}`, ...scene });
 }
 
-defineConsoleScene('Console', 'console', {
-  prepare: (page) => page.getByLabel(/^Leden: \d/).waitFor(),
-  expectedText: '2 wachten op je oordeel',
+defineConsoleScene('Console', 'console', { expectedText: '1 wacht op jou' });
+defineScene('Console-empty', {
+  userId: 'ruben',
+  path: 'organisations/amstelkade/console',
+  expectedText: 'Geen rooster',
 });
 defineConsoleScene('Console-unavailable', 'console', { userId: 'sanne', expectedText: 'Alleen voor coördinatoren' });
 defineConsoleScene('Applications', 'applications', { expectedText: 'Youssef El Amrani' });

@@ -60,6 +60,7 @@ defineCoordinatorScene('CreditSheet', {
   buttonNames: ['Meer acties', /Crediteren/],
   expectedText: 'Factuur crediteren?',
 });
+defineCoordinatorScene('ProposalSearchSheet', { buttonNames: ['Lid zoeken'], expectedText: 'Meer tonen' });
 defineCoordinatorScene('NewInvoice', { path: NEW_INVOICE_PATH, prepare: writeInvoiceForEva, expectedText: 'Totaal' });
 defineCoordinatorScene('SkippedInvoicesSheet', {
   path: NEW_INVOICE_PATH,

@@ -3,6 +3,7 @@ import { clickButton } from '../support/browser.js';
 import { defineScene } from '../support/scenes.js';
 
 const DETAIL_PATH = 'organisations/rijnstreek';
+const WITHOUT_COORDINATOR = { userId: 'vera', path: 'organisations/soestduinen' };
 const YEARS = listFormYears(Date.now());
 
 function getFormPath(yearsAgo) {
@@ -31,6 +32,22 @@ defineScene('OrganisationMenuSheet', {
 defineScene('OrganisationSearch', { userId: 'joost', path: 'organisations', expectedText: 'In behandeling' });
 defineScene('OrganisationDetail', { userId: 'noor', path: DETAIL_PATH, expectedText: 'Aanmelden als lid' });
 defineScene('OrganisationDetail-applied', { userId: 'youssef', path: DETAIL_PATH, expectedText: 'In behandeling' });
+defineScene('OrganisationDetail-member', { userId: 'sanne', path: DETAIL_PATH, expectedText: 'Lid sinds' });
+defineScene('OrganisationDetail-rejected', { userId: 'ruben', path: DETAIL_PATH, expectedText: 'Reden van afwijzing' });
+defineScene('OrganisationDetail-formerMember', {
+  userId: 'femke',
+  path: DETAIL_PATH,
+  expectedText: `Urenverklaring ${YEARS[2]}`,
+});
+defineScene('OrganisationDetail-verifier', { ...WITHOUT_COORDINATOR, expectedText: 'Bram Willems' });
+defineScene('AppointCoordinatorSheet', {
+  ...WITHOUT_COORDINATOR,
+  prepare: async (page) => {
+    await clickButton(page, 'Coördinator aanwijzen');
+    await clickButton(page, /André Yılmaz/);
+  },
+  expectedText: 'Coördinator maken?',
+});
 defineScene('Apply', {
   userId: 'sanne',
   path: 'organisations/amstelkade/apply',

@@ -1,7 +1,7 @@
 import { clickButton } from '../support/browser.js';
 import { defineScene } from '../support/scenes.js';
 
-defineScene('Profile', { userId: 'sanne', path: 'profile', expectedText: 'toe aan vernieuwing' });
+defineScene('Profile', { userId: 'sanne', path: 'profile', expectedText: 'te vernieuwen' });
 defineScene('Profile-settings', {
   userId: 'alexandra',
   path: 'profile',

@@ -7,15 +7,20 @@ function getHubPath(section, orgId = 'rijnstreek') {
   return `organisation?orgId=${orgId}&section=${section}`;
 }
 
-defineScene('Board', {
-  userId: 'sanne',
-  path: getHubPath('offer'),
-  prepare: async (page) => {
-    await page.clock.setSystemTime(getInstant(getDateFromToday(0), '17:42'));
-    await clickControl(page, 'tab', 'Vandaag');
-  },
-  expectedText: 'Straks',
-});
+function defineBoardScene(name, time, expectedText) {
+  defineScene(name, {
+    userId: 'sanne',
+    path: getHubPath('offer'),
+    prepare: async (page) => {
+      await page.clock.setSystemTime(getInstant(getDateFromToday(0), time));
+      await clickControl(page, 'tab', 'Vandaag');
+    },
+    expectedText,
+  });
+}
+
+defineBoardScene('Board', '17:42', 'Straks');
+defineBoardScene('Board-night', '23:20', 'Bezig');
 defineScene('Board-empty', {
   userId: 'ruben',
   path: getHubPath('board', 'amstelkade'),

@@ -34,6 +34,12 @@ defineScene('DecisionSheet-reject', {
   },
   expectedText: 'Tim afwijzen?',
 });
+defineScene('DecisionSheet-suspend', {
+  ...REVIEW,
+  path: 'verifier/accounts/pieter',
+  prepare: (page) => clickButton(page, 'Schorsen'),
+  expectedText: 'Pieter is coördinator van',
+});
 defineScene('CorrectAccountSheet', {
   ...REVIEW,
   prepare: (page) => clickButton(page, 'Gegevens corrigeren'),

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
+import { PersonHeading } from '../../../components/PersonHeading.js';
 import {
   Badge,
   Button,
@@ -16,8 +18,6 @@ import { useApplications } from '../../../hooks/members.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { formatTimeAgo } from '../../../lib/format/dates.js';
 import { joinDetails } from '../../../lib/format/text.js';
-import { CoordinatorScreen } from './CoordinatorScreen.js';
-import { PersonHeading } from './PersonHeading.js';
 
 function ApplicationCard({ application, now }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorPickerSheet } from '../../../components/CoordinatorPickerSheet.js';
 import {
   ActionBar,
   Avatar,
@@ -18,9 +19,8 @@ import {
 import { createOrganisationSchema } from '../../../functions/domain/schemas/organisations.js';
 import { useCreateOrganisation } from '../../../hooks/organisations.js';
 import { useForm } from '../../../hooks/useForm.js';
-import { joinDetails } from '../../../lib/format/text.js';
+import { formatRoleAndPlace } from '../../../lib/format/people.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
-import { CoordinatorPickerSheet } from './CoordinatorPickerSheet.js';
 import { OrganisationDetailFields } from './OrganisationDetailFields.js';
 import { useFinishScreen } from './useFinishScreen.js';
 
@@ -42,7 +42,7 @@ function CoordinatorField({ onChange, error }) {
         <ListRow
           leading={coordinator ? <Avatar name={coordinator.name} /> : <IconTile icon="user-plus" tone="brand" />}
           title={coordinator?.name ?? t('newOrganisation.pickCoordinator')}
-          detail={coordinator && joinDetails(t(`roles.${coordinator.role}`), coordinator.placeName)}
+          detail={coordinator && formatRoleAndPlace(coordinator)}
           onPress={() => openSheet(CoordinatorPickerSheet, { onPick: handlePick })}
         />
       </ListCard>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
 import { ReregStatusBadge } from '../../../components/ReregFormSummary.js';
 import { RowList } from '../../../components/RowList.js';
 import {
@@ -16,12 +17,13 @@ import {
 import { useReviewedForms, useSubmittedForms } from '../../../hooks/reregistration.js';
 import { formatDuration } from '../../../lib/format/numbers.js';
 import { joinDetails } from '../../../lib/format/text.js';
-import { CoordinatorScreen } from './CoordinatorScreen.js';
+import { getFormReviewParams } from './getFormReviewParams.js';
 
 const SEGMENTS = ['submitted', 'reviewed'];
 
-function FormRow({ form: { orgId, userId, userName, year, hoursWorked, status } }) {
+function FormRow({ form }) {
   const navigation = useNavigation();
+  const { userName, year, hoursWorked, status } = form;
   // The owner of a returned form may have cleared `hoursWorked` while correcting it.
   const duration = hoursWorked !== null && formatDuration(hoursWorked * 60);
   return (
@@ -30,7 +32,7 @@ function FormRow({ form: { orgId, userId, userName, year, hoursWorked, status } 
       title={userName}
       detail={joinDetails(year, duration)}
       trailing={status !== 'submitted' && <ReregStatusBadge status={status} />}
-      onPress={() => navigation.navigate('FormReview', { orgId, userId, year: String(year) })}
+      onPress={() => navigation.navigate('FormReview', getFormReviewParams(form))}
     />
   );
 }

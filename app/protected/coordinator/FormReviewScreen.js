@@ -1,29 +1,37 @@
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
 import { MemberContactButtons } from '../../../components/MemberContactButtons.js';
+import { PersonHeading } from '../../../components/PersonHeading.js';
 import { ReregFormAnswers, ReregStatusBadge } from '../../../components/ReregFormSummary.js';
 import { StatementExportBar } from '../../../components/StatementExportBar.js';
 import { Card, InlineAlert, QueryView, ScrollContent, SectionTitle } from '../../../components/ui/index.js';
 import { getToday } from '../../../functions/domain/amsterdamTime.js';
 import { getReregFormId } from '../../../functions/domain/reregistration.js';
-import { useFormUnderReview, useReviewReregForm, useRosteredWork } from '../../../hooks/reregistration.js';
+import {
+  useFormUnderReview,
+  useReviewReregForm,
+  useRosteredWork,
+  useSubmittedForms,
+} from '../../../hooks/reregistration.js';
 import { formatReason } from '../../../lib/format/errors.js';
 import { useUserId } from '../../../providers/SessionProvider.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
-import { CoordinatorScreen } from './CoordinatorScreen.js';
 import { DecisionBar } from './DecisionBar.js';
-import { PersonHeading } from './PersonHeading.js';
+import { getFormReviewParams } from './getFormReviewParams.js';
 import { ReturnFormSheet } from './ReturnFormSheet.js';
 import { RosterComparison } from './RosterComparison.js';
 import { useFinishScreen } from './useFinishScreen.js';
 
 function FormReview({ form, rosteredWork }) {
   const { t } = useTranslation();
-  const finishScreen = useFinishScreen();
+  const userId = useUserId();
+  const nextForm = useSubmittedForms(form.orgId).data?.find((other) => other.id !== form.id && other.userId !== userId);
+  const finishScreen = useFinishScreen(nextForm && getFormReviewParams(nextForm));
   const { openSheet } = useSheets();
   const review = useReviewReregForm();
   const { id: formId, status, userName: name } = form;
-  const isOwn = useUserId() === form.userId;
+  const isOwn = userId === form.userId;
 
   function approveForm() {
     review.mutate(
@@ -75,7 +83,7 @@ export function FormReviewScreen({ route }) {
   const rosterQuery = useRosteredWork(route.params);
 
   return (
-    <CoordinatorScreen orgId={orgId} title={t('reregistration.formTitle', { year })}>
+    <CoordinatorScreen orgId={orgId} title={t('reregistration.formTitle', { year })} query={formQuery}>
       <QueryView query={formQuery}>
         {(form) => (
           <QueryView query={rosterQuery}>

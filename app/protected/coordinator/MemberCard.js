@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { CopyableValue } from '../../../components/CopyableValue.js';
 import { MemberContactButtons } from '../../../components/MemberContactButtons.js';
 import { MembershipBadge } from '../../../components/MembershipBadge.js';
+import { PersonHeading } from '../../../components/PersonHeading.js';
 import { Button, Card, Row, Skeleton, Text } from '../../../components/ui/index.js';
 import { getToday } from '../../../functions/domain/amsterdamTime.js';
 import { useProfile } from '../../../hooks/account.js';
 import { useMembers } from '../../../hooks/members.js';
-import { joinDetails } from '../../../lib/format/text.js';
+import { formatRoleAndPlace } from '../../../lib/format/people.js';
 import { useUserId } from '../../../providers/SessionProvider.js';
-import { PersonHeading } from './PersonHeading.js';
 
 export function MemberCard({ membership }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function MemberCard({ membership }) {
 
   return (
     <Card isLarge>
-      <PersonHeading name={userName} detail={joinDetails(t(`roles.${userRole}`), profile?.placeName)} />
+      <PersonHeading name={userName} detail={formatRoleAndPlace({ role: userRole, placeName: profile?.placeName })} />
       <Row wraps>
         <MembershipBadge membership={membership} />
         {status !== 'left' && (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
 import { MemberList } from '../../../components/MemberList.js';
-import { CoordinatorScreen } from './CoordinatorScreen.js';
 
 export function MemberManagementScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
 import { NoteCard } from '../../../components/NoteCard.js';
 import { QueryView, ScrollContent, SectionTitle } from '../../../components/ui/index.js';
 import { getMembershipId } from '../../../functions/domain/ids.js';
 import { isActiveMembership } from '../../../functions/domain/organisations.js';
-import { useMembership, useReviewMembership } from '../../../hooks/members.js';
+import { useApplications, useMembership, useReviewMembership } from '../../../hooks/members.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
-import { CoordinatorScreen } from './CoordinatorScreen.js';
 import { DecisionBar } from './DecisionBar.js';
 import { MemberCard } from './MemberCard.js';
 import { MemberSettings } from './MemberSettings.js';
@@ -16,10 +16,11 @@ import { useFinishScreen } from './useFinishScreen.js';
 
 function MembershipDetail({ membership }) {
   const { t } = useTranslation();
-  const finishScreen = useFinishScreen();
   const { openSheet } = useSheets();
   const review = useReviewMembership();
-  const { id: membershipId, status, userName: name } = membership;
+  const { id: membershipId, orgId, status, userName: name } = membership;
+  const nextApplication = useApplications(orgId).data?.find(({ id }) => id !== membershipId);
+  const finishScreen = useFinishScreen(nextApplication && { orgId, userId: nextApplication.userId });
 
   function acceptApplication() {
     review.mutate(
@@ -69,7 +70,7 @@ export function MembershipDetailScreen({ route }) {
   const title = t(query.data?.status === 'applied' ? 'applications.reviewTitle' : 'applications.membershipTitle');
 
   return (
-    <CoordinatorScreen orgId={orgId} title={title}>
+    <CoordinatorScreen orgId={orgId} title={title} query={query}>
       <QueryView query={query}>{(membership) => <MembershipDetail membership={membership} />}</QueryView>
     </CoordinatorScreen>
   );

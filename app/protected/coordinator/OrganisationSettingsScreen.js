@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
 import {
   ActionBar,
   Column,
@@ -19,7 +20,6 @@ import { updateOrganisationSchema } from '../../../functions/domain/schemas/orga
 import { useOrganisationSettings, useUpdateOrganisation } from '../../../hooks/organisations.js';
 import { useForm } from '../../../hooks/useForm.js';
 import { SHIFT_TYPE_STYLES } from '../../../lib/design/shiftStyles.js';
-import { CoordinatorScreen } from './CoordinatorScreen.js';
 import { OrganisationDetailFields } from './OrganisationDetailFields.js';
 import { PostsField } from './PostsField.js';
 import { useFinishScreen } from './useFinishScreen.js';

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DocumentRow } from '../../../components/DocumentRow.js';
-import { Icon, ListCardItem, Row, Text } from '../../../components/ui/index.js';
+import { PrivacyNote } from '../../../components/PrivacyNote.js';
+import { ListCardItem } from '../../../components/ui/index.js';
 import { needsRenewal, sortDocuments } from '../../../functions/domain/documents.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { SPACE } from '../../../lib/design/dimensions.js';
@@ -46,10 +47,7 @@ export function DocumentList({ documents, expandedId, onExpand }) {
     <>
       {flaggedDocuments.length > 0 && <ExpiryAlert documents={flaggedDocuments} today={today} />}
       <View>{sortedDocuments.map(renderDocument)}</View>
-      <Row>
-        <Icon name="lock" size={16} color="secondaryText" />
-        <Text variant="detail">{t('documents.privacyNote')}</Text>
-      </Row>
+      <PrivacyNote text={t('documents.privacyNote')} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, InlineAlert, showSuccessToast, TextField } from '../../../components/ui/index.js';
+import { ConfirmSheet, InlineAlert, showSuccessToast, Text, TextField } from '../../../components/ui/index.js';
 import { creditInvoiceSchema } from '../../../functions/domain/schemas/invoices.js';
 import { useCreditInvoice } from '../../../hooks/invoices.js';
 import { useForm } from '../../../hooks/useForm.js';
@@ -27,13 +27,13 @@ export function CreditSheet({ invoice, onClose }) {
       isDestructive
       overline={joinDetails(invoice.number, invoice.supplier.name)}
       title={t('crediting.title')}
-      message={t('crediting.message', { amount: formatMoney(-invoice.totalCents) })}
       confirmLabel={t('crediting.open')}
       hasChanges={form.dirty}
       mutation={credit}
       onConfirm={form.submitForm}
       onClose={onClose}
     >
+      <Text color="secondaryText">{t('crediting.message', { amount: formatMoney(invoice.totalCents) })}</Text>
       {invoice.status === 'paid' && <InlineAlert tone="warning" message={t('crediting.paidWarning')} />}
       <TextField
         {...form.bindField('reason')}

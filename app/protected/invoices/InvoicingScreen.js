@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { CoordinatorGate } from '../../../components/CoordinatorGate.js';
-import { DiscardGuard, RoundButton, Screen, SegmentedControl, StackHeader } from '../../../components/ui/index.js';
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
+import { DiscardGuard, RoundButton, SegmentedControl, StackHeader } from '../../../components/ui/index.js';
 import { AllInvoicesSegment } from './AllInvoicesSegment.js';
 import { OutstandingSegment } from './OutstandingSegment.js';
 import { ProposalsSegment } from './ProposalsSegment.js';
@@ -18,7 +18,7 @@ export function InvoicingScreen({ navigation, route }) {
 
   const header = (
     <>
-      <StackHeader overline={t('invoicing.overline')} title={t('invoicing.title')}>
+      <StackHeader overline={t('hub.console')} title={t('console.titles.Invoicing')}>
         <RoundButton
           icon="plus"
           label={t('invoiceEditor.open')}
@@ -35,13 +35,11 @@ export function InvoicingScreen({ navigation, route }) {
   );
 
   return (
-    <CoordinatorGate orgId={orgId}>
-      <Screen header={header}>
-        <DiscardGuard hasChanges={edits.hasEdits} />
-        {segment === 'proposals' && <ProposalsSegment orgId={orgId} requestedMonth={month} edits={edits} />}
-        {segment === 'outstanding' && <OutstandingSegment orgId={orgId} />}
-        {segment === 'all' && <AllInvoicesSegment orgId={orgId} />}
-      </Screen>
-    </CoordinatorGate>
+    <CoordinatorScreen orgId={orgId} header={header}>
+      <DiscardGuard hasChanges={edits.hasEdits} />
+      {segment === 'proposals' && <ProposalsSegment orgId={orgId} requestedMonth={month} edits={edits} />}
+      {segment === 'outstanding' && <OutstandingSegment orgId={orgId} />}
+      {segment === 'all' && <AllInvoicesSegment orgId={orgId} />}
+    </CoordinatorScreen>
   );
 }

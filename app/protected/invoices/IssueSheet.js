@@ -1,40 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { AmountCard } from '../../../components/AmountCard.js';
-import { Button, ConfirmSheet, ListCard, ListRow, Sheet, showSuccessToast } from '../../../components/ui/index.js';
+import { SkippedItemsSheet } from '../../../components/SkippedItemsSheet.js';
+import { Avatar, ConfirmSheet, showSuccessToast } from '../../../components/ui/index.js';
 import { buildInvoiceDraft } from '../../../functions/domain/invoiceProposals.js';
 import { sumTotalCents } from '../../../functions/domain/invoiceTotals.js';
 import { useIssueInvoices } from '../../../hooks/invoices.js';
-import { formatReason } from '../../../lib/format/errors.js';
 import { formatInvoicePeriod, formatInvoicesSummary, formatMissingDetails } from '../../../lib/format/invoices.js';
 import { capitaliseText } from '../../../lib/format/text.js';
 import { MissingDetailsLink } from './MissingDetailsLink.js';
-
-function SkippedInvoicesSheet({ proposals, skipped, onClose }) {
-  const { t } = useTranslation();
-
-  function renderRow({ id: userId, reason, missingDetails }) {
-    const { userName } = proposals.find((proposal) => proposal.userId === userId);
-    return (
-      <ListRow
-        key={userId}
-        title={userName}
-        detail={missingDetails ? capitaliseText(formatMissingDetails(missingDetails)) : formatReason(reason)}
-        action={missingDetails && <MissingDetailsLink userId={userId} userName={userName} onBeforeNavigate={onClose} />}
-      />
-    );
-  }
-
-  return (
-    <Sheet
-      title={t('invoiceRun.skipped', { count: skipped.length })}
-      actions={<Button variant="secondary" label={t('common.back')} onPress={onClose} fills />}
-      onClose={onClose}
-    >
-      <ListCard>{skipped.map(renderRow)}</ListCard>
-    </Sheet>
-  );
-}
 
 /** Confirms and issues `proposals`, then lists those that were skipped. Calls `onIssued(issuedProposals, invoiceIds)`. */
 export function IssueSheet({ orgId, proposals, onIssued, onClose }) {
@@ -53,8 +27,19 @@ export function IssueSheet({ orgId, proposals, onIssued, onClose }) {
     }
   }
 
-  if (issue.data?.skipped.length > 0) {
-    return <SkippedInvoicesSheet proposals={proposals} skipped={issue.data.skipped} onClose={onClose} />;
+  function buildSkippedItem({ id, reason, missingDetails }) {
+    const { userName } = proposals.find((proposal) => proposal.userId === id);
+    const missingDetailsProps = missingDetails && {
+      detail: capitaliseText(formatMissingDetails(missingDetails)),
+      action: <MissingDetailsLink userId={id} userName={userName} onBeforeNavigate={onClose} />,
+    };
+    return { id, reason, rowProps: { leading: <Avatar name={userName} />, title: userName, ...missingDetailsProps } };
+  }
+
+  const skippedItems = issue.data?.skipped.map(buildSkippedItem) ?? [];
+  if (skippedItems.length > 0) {
+    const title = t('invoiceRun.skipped', { count: skippedItems.length });
+    return <SkippedItemsSheet title={title} items={skippedItems} onClose={onClose} />;
   }
   return (
     <ConfirmSheet

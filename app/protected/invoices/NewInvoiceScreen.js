@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CoordinatorGate } from '../../../components/CoordinatorGate.js';
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
 import { MemberPickerSheet } from '../../../components/MemberPickerSheet.js';
 import {
   ActionBar,
@@ -9,10 +9,8 @@ import {
   DateField,
   DiscardGuard,
   Row,
-  Screen,
   ScrollContent,
   SelectField,
-  StackHeader,
 } from '../../../components/ui/index.js';
 import { newInvoiceSchema } from '../../../functions/domain/schemas/invoices.js';
 import { useForm } from '../../../hooks/useForm.js';
@@ -47,28 +45,26 @@ export function NewInvoiceScreen({ navigation, route }) {
   }
 
   return (
-    <CoordinatorGate orgId={orgId}>
-      <Screen header={<StackHeader overline={t('invoicing.overline')} title={t('invoiceEditor.newTitle')} isModal />}>
-        <DiscardGuard hasChanges={form.dirty && !issuedInvoiceId} />
-        <ScrollContent>
-          <SelectField
-            icon="user"
-            label={t('invoiceEditor.member')}
-            valueText={form.values.userName}
-            placeholder={t('common.choose')}
-            error={form.getFieldError('userId')}
-            onPress={() => openSheet(MemberPickerSheet, { orgId, onPick: setMember })}
-          />
-          <Row gap="md" align="flex-start">
-            <DateField {...form.bindField('periodFrom')} label={t('invoiceEditor.periodFrom')} fills />
-            <DateField {...form.bindField('periodTo')} label={t('invoiceEditor.periodTo')} fills />
-          </Row>
-          <InvoiceLinesField {...form.bindField('lines')} label={t('invoiceDetail.lines')} />
-        </ScrollContent>
-        <ActionBar>
-          <Button label={t('invoiceEditor.issue')} onPress={form.submitForm} requiresNetwork fills />
-        </ActionBar>
-      </Screen>
-    </CoordinatorGate>
+    <CoordinatorScreen orgId={orgId} title={t('invoiceEditor.newTitle')} isModal>
+      <DiscardGuard hasChanges={form.dirty && !issuedInvoiceId} />
+      <ScrollContent>
+        <SelectField
+          icon="user"
+          label={t('invoiceEditor.member')}
+          valueText={form.values.userName}
+          placeholder={t('common.choose')}
+          error={form.getFieldError('userId')}
+          onPress={() => openSheet(MemberPickerSheet, { orgId, onPick: setMember })}
+        />
+        <Row gap="md" align="flex-start">
+          <DateField {...form.bindField('periodFrom')} label={t('invoiceEditor.periodFrom')} fills />
+          <DateField {...form.bindField('periodTo')} label={t('invoiceEditor.periodTo')} fills />
+        </Row>
+        <InvoiceLinesField {...form.bindField('lines')} label={t('invoiceDetail.lines')} />
+      </ScrollContent>
+      <ActionBar>
+        <Button label={t('invoiceEditor.issue')} onPress={form.submitForm} requiresNetwork fills />
+      </ActionBar>
+    </CoordinatorScreen>
   );
 }

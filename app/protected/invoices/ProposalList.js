@@ -2,15 +2,18 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowList } from '../../../components/RowList.js';
-import { ActionBar, Button } from '../../../components/ui/index.js';
+import { ActionBar, Button, RoundButton } from '../../../components/ui/index.js';
 import { toggleItem } from '../../../functions/domain/arrays.js';
 import { applyProposalEdit, isIssuable } from '../../../functions/domain/invoiceProposals.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { IssueSheet } from './IssueSheet.js';
 import { ProposalRow } from './ProposalRow.js';
+import { ProposalSearchSheet } from './ProposalSearchSheet.js';
 import { ProposalSheet } from './ProposalSheet.js';
 import { ProposalSummary } from './ProposalSummary.js';
 import { SelectAllTitle } from './SelectAllTitle.js';
+
+const MIN_SEARCHABLE_COUNT = 10;
 
 /** Proposals that cannot be issued come first. An edit does not move its row. */
 function listEditedProposals(rosterProposals, editsById) {
@@ -77,6 +80,13 @@ export function ProposalList({ orgId, rosterProposals, query, edits: { editsById
         )}
       />
       <ActionBar>
+        {proposals.length >= MIN_SEARCHABLE_COUNT && (
+          <RoundButton
+            icon="search"
+            label={t('invoicing.findMember')}
+            onPress={() => openSheet(ProposalSearchSheet, { proposals, onPick: openProposal })}
+          />
+        )}
         <Button
           label={count > 0 ? t('invoiceRun.issue', { count }) : t('invoiceRun.issueNone')}
           isDisabled={count === 0}

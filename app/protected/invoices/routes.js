@@ -6,9 +6,9 @@ import { NewInvoiceScreen } from './NewInvoiceScreen.js';
 import { OwnInvoicesScreen } from './OwnInvoicesScreen.js';
 
 export const INVOICE_ROUTES = [
-  { name: 'OwnInvoices', component: OwnInvoicesScreen, access: ACCESS.verified, path: 'invoices' },
+  { name: 'OwnInvoices', component: OwnInvoicesScreen, access: ACCESS.verifiedGp, path: 'invoices' },
   { name: 'InvoiceDetail', component: InvoiceDetailScreen, access: ACCESS.verified, path: 'invoices/:invoiceId' },
-  { name: 'Billing', component: BillingScreen, access: ACCESS.verified, path: 'billing' },
+  { name: 'Billing', component: BillingScreen, access: ACCESS.verifiedGp, path: 'billing' },
   { name: 'Invoicing', component: InvoicingScreen, access: ACCESS.verified, path: 'organisations/:orgId/invoicing' },
   {
     name: 'NewInvoice',

@@ -4,14 +4,13 @@ import { QueryView, Screen } from '../../../components/ui/index.js';
 import { useOrganisation } from '../../../hooks/organisations.js';
 import { HubHeader } from './HubHeader.js';
 import { SectionChips } from './SectionChips.js';
-import { HUB_SECTIONS } from './sections.js';
-
-const SECTION_NAMES = Object.keys(HUB_SECTIONS);
+import { HUB_SECTIONS, listSectionNames } from './sections.js';
 
 export function OrganisationHub({ membership, requestedSection, notice }) {
   const navigation = useNavigation();
   const organisationQuery = useOrganisation(membership.orgId);
-  const sectionName = SECTION_NAMES.includes(requestedSection) ? requestedSection : SECTION_NAMES[0];
+  const sectionNames = listSectionNames(membership);
+  const sectionName = sectionNames.includes(requestedSection) ? requestedSection : sectionNames[0];
   const Section = HUB_SECTIONS[sectionName];
 
   const header = (
@@ -19,7 +18,7 @@ export function OrganisationHub({ membership, requestedSection, notice }) {
       {notice}
       <HubHeader membership={membership} />
       <SectionChips
-        names={SECTION_NAMES}
+        names={sectionNames}
         selectedName={sectionName}
         onSelect={(section) => navigation.setParams({ section })}
       />

@@ -1,5 +1,5 @@
 import { BoardSection } from './board/BoardSection.js';
-import { InvoicesSection } from './invoices/InvoicesSection.js';
+import { InvoicesSection } from './InvoicesSection.js';
 import { MembersSection } from './MembersSection.js';
 import { OfferSection } from './offer/OfferSection.js';
 import { ReregistrationSection } from './reregistration/ReregistrationSection.js';
@@ -14,3 +14,12 @@ export const HUB_SECTIONS = {
   reregistration: ReregistrationSection,
   members: MembersSection,
 };
+
+const GP_SECTION_NAMES = ['invoices', 'reregistration'];
+
+/** Staff work no shifts, so they have no invoices or hours of their own. */
+export function listSectionNames(membership) {
+  return Object.keys(HUB_SECTIONS).filter(
+    (name) => membership.userRole !== 'staff' || !GP_SECTION_NAMES.includes(name),
+  );
+}

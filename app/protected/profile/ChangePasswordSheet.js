@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
+import { SaveSheet } from '../../../components/SaveSheet.js';
 import { PasswordField } from '../../../components/ui/index.js';
 import { changePasswordSchema } from '../../../functions/domain/schemas/profile.js';
 import { MIN_PASSWORD_LENGTH } from '../../../functions/domain/schemas/registration.js';
 import { useChangePassword } from '../../../hooks/privacy.js';
 import { useNextField } from '../../../hooks/useNextField.js';
-import { SettingSheet } from './SettingSheet.js';
 
 export function ChangePasswordSheet({ onClose }) {
   const { t } = useTranslation();
   const [newPasswordRef, currentPasswordProps] = useNextField();
   const change = useChangePassword();
   return (
-    <SettingSheet
+    <SaveSheet
       title={t('privacy.password.title')}
       savedMessage={t('privacy.password.saved')}
       initialValues={{ currentPassword: '', password: '' }}
@@ -39,6 +39,6 @@ export function ChangePasswordSheet({ onClose }) {
           />
         </>
       )}
-    </SettingSheet>
+    </SaveSheet>
   );
 }

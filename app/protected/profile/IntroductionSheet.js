@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { InlineQueryState } from '../../../components/InlineQueryState.js';
+import { SaveSheet } from '../../../components/SaveSheet.js';
 import { Sheet, TextField } from '../../../components/ui/index.js';
 import { introductionSchema } from '../../../functions/domain/schemas/profile.js';
 import { useProfile, useUpdateProfile } from '../../../hooks/account.js';
 import { useNextField } from '../../../hooks/useNextField.js';
-import { SettingSheet } from './SettingSheet.js';
 
 export function IntroductionSheet({ account, onClose }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function IntroductionSheet({ account, onClose }) {
     );
   }
   return (
-    <SettingSheet
+    <SaveSheet
       title={t('profile.introduction.title')}
       savedMessage={t('profile.introduction.saved')}
       initialValues={{ practiceName: profile.practiceName ?? '', bio: profile.bio ?? '' }}
@@ -51,6 +51,6 @@ export function IntroductionSheet({ account, onClose }) {
           />
         </>
       )}
-    </SettingSheet>
+    </SaveSheet>
   );
 }

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { SaveSheet } from '../../../components/SaveSheet.js';
 import { TextField } from '../../../components/ui/index.js';
 import { formatPhoneNumber } from '../../../functions/domain/phoneNumbers.js';
 import { phoneSchema } from '../../../functions/domain/schemas/profile.js';
 import { useUpdateAccount } from '../../../hooks/account.js';
-import { SettingSheet } from './SettingSheet.js';
 
 export function PhoneSheet({ account, onClose }) {
   const { t } = useTranslation();
   const update = useUpdateAccount();
   return (
-    <SettingSheet
+    <SaveSheet
       title={t('profile.phone.title')}
       savedMessage={t('profile.phone.saved')}
       initialValues={{ phone: formatPhoneNumber(account.phone ?? '') }}
@@ -31,6 +31,6 @@ export function PhoneSheet({ account, onClose }) {
           onSubmitEditing={form.submitForm}
         />
       )}
-    </SettingSheet>
+    </SaveSheet>
   );
 }

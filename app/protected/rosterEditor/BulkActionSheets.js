@@ -4,13 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { OfferEntriesSheet } from '../../../components/OfferEntriesSheet.js';
 import { ConfirmSheet, StatPanel } from '../../../components/ui/index.js';
 import { useEntryResultReport } from '../../../components/useEntryResultReport.js';
+import { groupByKey } from '../../../functions/domain/arrays.js';
 import { isDraftEntry, isVacantEntry } from '../../../functions/domain/rosterPlanning.js';
 import { useDeleteEntries, usePublishEntries } from '../../../hooks/rosterEditor.js';
 import { useEntryScope } from './useEntryScope.js';
 
+/** A long list is sent in several calls, each of which notifies its members, so a member's entries are adjacent. */
+function listIdsByMember(entries) {
+  const assignedEntries = entries.filter((entry) => !isVacantEntry(entry));
+  const memberGroups = [...groupByKey(assignedEntries, (entry) => entry.userId).values()];
+  return [...memberGroups.flat(), ...entries.filter(isVacantEntry)].map((entry) => entry.id);
+}
+
 function BulkConfirmSheet({ orgId, scope, mutation, doneKey, onDone, onClose, children, ...sheetProps }) {
   const reportResult = useEntryResultReport(doneKey);
-  const entryIds = scope.entries.map((entry) => entry.id);
+  const entryIds = listIdsByMember(scope.entries);
 
   function handleSuccess(result) {
     onClose();

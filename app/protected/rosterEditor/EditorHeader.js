@@ -7,7 +7,7 @@ import { joinDetails } from '../../../lib/format/text.js';
 /** `mode` comes from `useEditorMode`. */
 export function EditorHeader({ week, mode, onAdd, onSelectAll }) {
   const { t } = useTranslation();
-  const overline = joinDetails(t('rosterEditor.overline'), t('calendar.week', { week: getWeekNumber(week.dateFrom) }));
+  const overline = joinDetails(t('hub.console'), t('calendar.week', { week: getWeekNumber(week.dateFrom) }));
 
   if (mode.selectedIds) {
     return (
@@ -22,7 +22,7 @@ export function EditorHeader({ week, mode, onAdd, onSelectAll }) {
     );
   }
   return (
-    <StackHeader overline={overline} title={t('rosterEditor.title')}>
+    <StackHeader overline={overline} title={t('console.titles.RosterEditor')}>
       {mode.member ? (
         <RoundButton icon="check" label={t('rosterAssignment.stop')} onPress={mode.leaveMode} isPrimary />
       ) : (

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { CoordinatorGate } from '../../../components/CoordinatorGate.js';
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
 import { DateSelectionField } from '../../../components/DateSelectionField.js';
 import {
   ActionBar,
   Chip,
   DiscardGuard,
   QueryView,
-  Screen,
   ScrollContent,
   SkeletonRows,
-  StackHeader,
   SubmitButton,
 } from '../../../components/ui/index.js';
 import { useEntryResultReport } from '../../../components/useEntryResultReport.js';
@@ -104,12 +102,10 @@ export function NewEntriesScreen({ route }) {
   const initialMonth = getMonth(isValidDate(date) && date > today ? date : today);
 
   return (
-    <CoordinatorGate orgId={orgId}>
-      <Screen header={<StackHeader overline={t('rosterEditor.overline')} title={t('rosterEntry.add')} isModal />}>
-        <QueryView query={query} skeleton={<SkeletonRows />}>
-          {(organisation) => <NewEntriesForm organisation={organisation} initialMonth={initialMonth} />}
-        </QueryView>
-      </Screen>
-    </CoordinatorGate>
+    <CoordinatorScreen orgId={orgId} title={t('rosterEntry.add')} isModal>
+      <QueryView query={query} skeleton={<SkeletonRows />}>
+        {(organisation) => <NewEntriesForm organisation={organisation} initialMonth={initialMonth} />}
+      </QueryView>
+    </CoordinatorScreen>
   );
 }

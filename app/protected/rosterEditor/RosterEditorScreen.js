@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { CoordinatorGate } from '../../../components/CoordinatorGate.js';
-import { QueryView, Screen, ScreenSection, SkeletonRows } from '../../../components/ui/index.js';
+import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
+import { QueryView, ScreenSection, SkeletonRows } from '../../../components/ui/index.js';
 import { getToday } from '../../../functions/domain/amsterdamTime.js';
 import { isValidDate } from '../../../functions/domain/dates.js';
 import {
@@ -20,10 +20,10 @@ import { EntryList } from './EntryList.js';
 import { createEntryStateGetter } from './entryStates.js';
 import { useEditorMode } from './useEditorMode.js';
 import { WeekChips, WeekNavigation } from './WeekControls.js';
-import { WeekEmptyView } from './WeekEmptyView.js';
+import { NoEntriesView, NoVacanciesView } from './WeekEmptyViews.js';
 
 /** Shows the week of the route parameter `date`, by default the current one. */
-function RosterEditor({ navigation, route }) {
+export function RosterEditorScreen({ navigation, route }) {
   const now = useNow();
   // Where fixed controls would leave too little room for the list, they scroll with it.
   const isCompact = useIsCompactLayout();
@@ -90,9 +90,15 @@ function RosterEditor({ navigation, route }) {
       />
     </>
   );
+  const empty =
+    weekEntries.length > 0 ? (
+      <NoVacanciesView onShowAll={() => setIsVacantOnly(false)} />
+    ) : (
+      <NoEntriesView orgId={orgId} week={week} onAdd={openNewEntries} onCopied={showDate} />
+    );
 
   return (
-    <Screen header={header} query={query}>
+    <CoordinatorScreen orgId={orgId} header={header} query={query}>
       {!isCompact && controls && <ScreenSection>{controls}</ScreenSection>}
       <QueryView query={query} skeleton={<SkeletonRows count={8} />}>
         {() => (
@@ -105,13 +111,7 @@ function RosterEditor({ navigation, route }) {
             onEntryPress={mode.pressEntry}
             onEntryLongPress={mode.selectEntry}
             query={query}
-            empty={
-              <WeekEmptyView
-                isFiltered={weekEntries.length > 0}
-                onAdd={openNewEntries}
-                onShowAll={() => setIsVacantOnly(false)}
-              />
-            }
+            empty={empty}
           />
         )}
       </QueryView>
@@ -125,14 +125,6 @@ function RosterEditor({ navigation, route }) {
       ) : (
         <BacklogBar orgId={orgId} week={week} backlog={backlog} isSaving={mode.isSaving} />
       )}
-    </Screen>
-  );
-}
-
-export function RosterEditorScreen(props) {
-  return (
-    <CoordinatorGate orgId={props.route.params.orgId}>
-      <RosterEditor {...props} />
-    </CoordinatorGate>
+    </CoordinatorScreen>
   );
 }

@@ -1,24 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { DecisionReason } from '../../../components/DecisionReason.js';
 import { InlineAlert, ListCard, ListRow, SectionTitle } from '../../../components/ui/index.js';
-import { useNow } from '../../../hooks/useNow.js';
-import { formatInstant } from '../../../lib/format/dates.js';
-import { joinDetails } from '../../../lib/format/text.js';
+import { AccountHistory } from './AccountHistory.js';
 import { IdentityCard } from './IdentityCard.js';
 import { ProofCard } from './ProofCard.js';
-
-const HISTORY_STYLES = {
-  account_registered: { icon: 'user-plus', tone: 'info' },
-  account_resubmitted: { icon: 'refresh-cw', tone: 'info' },
-  account_approved: { icon: 'check', tone: 'success' },
-  account_rejected: { icon: 'x', tone: 'danger' },
-  account_suspended: { icon: 'slash', tone: 'danger' },
-  account_reinstated: { icon: 'unlock', tone: 'success' },
-  account_corrected: { icon: 'edit-2', tone: 'neutral' },
-  staff_created: { icon: 'user-plus', tone: 'neutral' },
-  verifier_created: { icon: 'shield', tone: 'neutral' },
-};
 
 function Proofs({ proofs }) {
   const { t } = useTranslation();
@@ -33,36 +20,26 @@ function Proofs({ proofs }) {
   );
 }
 
-function History({ entries, now }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionTitle title={t('verifier.history')} />
-      <ListCard>
-        {entries.map(({ id, action, actorName, createdAt }) => (
-          <ListRow
-            key={id}
-            {...HISTORY_STYLES[action]}
-            title={t(`verifier.actions.${action}`)}
-            detail={joinDetails(formatInstant(createdAt, now), actorName)}
-          />
-        ))}
-      </ListCard>
-    </>
-  );
-}
-
 export function AccountDetails({ account }) {
   const { t } = useTranslation();
-  const now = useNow();
+  const navigation = useNavigation();
   const { email, postcode, houseNumber, invitedByName } = account;
 
   return (
     <>
-      <IdentityCard account={account} now={now} />
+      <IdentityCard account={account} />
       <DecisionReason reason={account.rejectReason} />
       {account.role !== 'staff' && <Proofs proofs={account.proofs} />}
       <ListCard>
+        {account.coordinatedOrganisations.map(({ id, name }) => (
+          <ListRow
+            key={id}
+            icon="briefcase"
+            overline={t('verifier.coordinatorOf')}
+            title={name}
+            onPress={() => navigation.navigate('OrganisationDetail', { orgId: id })}
+          />
+        ))}
         {invitedByName && <ListRow icon="user-plus" overline={t('verifier.invitedBy')} title={invitedByName} />}
         <ListRow icon="mail" overline={t('common.email')} title={email} />
         {postcode && (
@@ -73,7 +50,7 @@ export function AccountDetails({ account }) {
           />
         )}
       </ListCard>
-      {account.history.length > 0 && <History entries={account.history} now={now} />}
+      {account.history.length > 0 && <AccountHistory entries={account.history} />}
     </>
   );
 }

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionBar,
-  Button,
   InlineAlert,
   QueryView,
   RoundButton,
@@ -15,37 +13,9 @@ import { formatReason } from '../../../lib/format/errors.js';
 import { joinDetails } from '../../../lib/format/text.js';
 import { useUserId } from '../../../providers/SessionProvider.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
+import { AccountDecisionBar } from './AccountDecisionBar.js';
 import { AccountDetails } from './AccountDetails.js';
 import { CorrectAccountSheet } from './CorrectAccountSheet.js';
-import { DecisionSheet } from './DecisionSheet.js';
-
-// A rejected account has none: it returns to the queue when its owner resubmits.
-const BUTTONS_BY_STATUS = {
-  pending: [
-    { decision: 'reject', variant: 'danger' },
-    { decision: 'approve', fills: true },
-  ],
-  verified: [{ decision: 'suspend', variant: 'danger', fills: true }],
-  suspended: [{ decision: 'reinstate', fills: true }],
-};
-
-function DecisionBar({ account, onDecided }) {
-  const { t } = useTranslation();
-  const { openSheet } = useSheets();
-  return (
-    <ActionBar>
-      {BUTTONS_BY_STATUS[account.status].map(({ decision, ...buttonProps }) => (
-        <Button
-          key={decision}
-          label={t(`verifier.decisions.${decision}.label`)}
-          onPress={() => openSheet(DecisionSheet, { account, decision, onDecided })}
-          requiresNetwork
-          {...buttonProps}
-        />
-      ))}
-    </ActionBar>
-  );
-}
 
 export function AccountReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -89,9 +59,7 @@ export function AccountReviewScreen({ navigation, route }) {
               {account.status === 'rejected' && <InlineAlert message={t('verifier.awaitingResubmission')} />}
               <AccountDetails account={account} />
             </ScrollContent>
-            {!isOwnAccount && account.status in BUTTONS_BY_STATUS && (
-              <DecisionBar account={account} onDecided={continueQueue} />
-            )}
+            {!isOwnAccount && <AccountDecisionBar account={account} onDecided={continueQueue} />}
           </>
         )}
       </QueryView>

@@ -30,9 +30,7 @@ export function CorrectAccountSheet({ account: { id, name, role, registerNumber 
       hasChanges={form.dirty}
       onClose={onClose}
     >
-      <Text variant="lead" color="secondaryText">
-        {t('verifier.correctMessage')}
-      </Text>
+      <Text color="secondaryText">{t('verifier.correctMessage')}</Text>
       <PersonNameField {...form.bindField('name')} hint={null} autoComplete="off" />
       {isGp && <RegisterNumberField {...form.bindField('registerNumber')} />}
     </Sheet>

@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, ConfirmSheet, showSuccessToast, Text, TextField } from '../../../components/ui/index.js';
+import {
+  Chip,
+  ChipGroup,
+  ConfirmSheet,
+  InlineAlert,
+  showSuccessToast,
+  Text,
+  TextField,
+} from '../../../components/ui/index.js';
 import { reviewAccountSchema } from '../../../functions/domain/schemas/accounts.js';
 import { useReviewAccount } from '../../../hooks/accountReviews.js';
 import { useForm } from '../../../hooks/useForm.js';
-import { getFirstName } from '../../../lib/format/text.js';
+import { formatList, getFirstName } from '../../../lib/format/text.js';
 
 const STATUSES_BY_DECISION = { approve: 'verified', reject: 'rejected', suspend: 'suspended', reinstate: 'verified' };
 const COMMON_REJECT_REASONS = ['unreadable', 'numberNotFound', 'nameDiffers', 'notGp'];
@@ -35,6 +43,7 @@ export function DecisionSheet({ account, decision, onDecided, onClose }) {
   const review = useReviewAccount();
   const status = STATUSES_BY_DECISION[decision];
   const takesReason = status !== 'verified';
+  const organisationNames = formatList(account.coordinatedOrganisations.map(({ name }) => name));
   const form = useForm({
     initialValues: { userId: account.id, revision: account.revision, status, reason: '' },
     schema: reviewAccountSchema,
@@ -43,7 +52,12 @@ export function DecisionSheet({ account, decision, onDecided, onClose }) {
 
   function getText(key) {
     const { name, registerNumber } = account;
-    return t(`verifier.decisions.${decision}.${key}`, { name, registerNumber, firstName: getFirstName(name) });
+    return t(`verifier.decisions.${decision}.${key}`, {
+      name,
+      registerNumber,
+      firstName: getFirstName(name),
+      organisationNames,
+    });
   }
 
   function handleSuccess() {
@@ -62,9 +76,10 @@ export function DecisionSheet({ account, decision, onDecided, onClose }) {
       onConfirm={form.submitForm}
       onClose={onClose}
     >
-      <Text variant="lead" color="secondaryText">
-        {getText('message')}
-      </Text>
+      <Text color="secondaryText">{getText('message')}</Text>
+      {decision === 'suspend' && organisationNames !== '' && (
+        <InlineAlert tone="warning" message={getText('coordinatorWarning')} />
+      )}
       {decision === 'reject' && <CommonReasonChips {...form.bindField('reason')} />}
       {takesReason && <TextField {...form.bindField('reason')} label={getText('reasonLabel')} multiline />}
     </ConfirmSheet>

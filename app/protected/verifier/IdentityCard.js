@@ -1,13 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { AccountBadge } from '../../../components/AccountBadge.js';
 import { CopyableValue } from '../../../components/CopyableValue.js';
+import { PersonHeading } from '../../../components/PersonHeading.js';
 import { Button, Card, showErrorToast } from '../../../components/ui/index.js';
-import { SPACE } from '../../../lib/design/dimensions.js';
+import { formatRoleAndPlace } from '../../../lib/format/people.js';
 import { openExternalUrl } from '../../../lib/services/externalApps.js';
-import { AccountBadge } from './AccountBadge.js';
-import { AccountRow } from './AccountRow.js';
 
 const PUBLIC_REGISTER_URL = 'https://zoeken.bigregister.nl';
 
@@ -17,12 +16,14 @@ async function openPublicRegister(registerNumber) {
   await openExternalUrl(PUBLIC_REGISTER_URL);
 }
 
-export function IdentityCard({ account, now }) {
+export function IdentityCard({ account }) {
   const { t } = useTranslation();
   const { registerNumber } = account;
   return (
-    <Card isLarge gap="sm" style={[styles.card, !registerNumber && styles.rowOnly]}>
-      <AccountRow account={account} trailing={<AccountBadge account={account} now={now} />} />
+    <Card isLarge>
+      <PersonHeading name={account.name} detail={formatRoleAndPlace(account)}>
+        <AccountBadge account={account} />
+      </PersonHeading>
       {registerNumber && (
         <>
           <CopyableValue label={t('register.registerNumber')} value={registerNumber} />
@@ -37,9 +38,3 @@ export function IdentityCard({ account, now }) {
     </Card>
   );
 }
-
-// The row brings its own vertical padding.
-const styles = StyleSheet.create({
-  card: { paddingTop: SPACE.xs },
-  rowOnly: { paddingBottom: SPACE.xs },
-});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { FigureCard } from '../../../components/FigureCard.js';
 import {
   ActionBar,
-  Badge,
   Button,
   EmptyView,
   RoundButton,
@@ -28,9 +28,14 @@ export function VerifierQueueScreen({ navigation }) {
     </StackHeader>
   );
   const listHeader = loadedCount > 0 && (
-    <SectionTitle title={t('verifier.oldestFirst')}>
-      <Badge tone="warning" label={query.hasNextPage ? `${loadedCount}+` : loadedCount} />
-    </SectionTitle>
+    <>
+      <FigureCard
+        overline={t('verifier.awaiting')}
+        figure={t(query.hasNextPage ? 'verifier.minimumAccountCount' : 'verifier.accountCount', { count: loadedCount })}
+        detail={t('verifier.instruction')}
+      />
+      <SectionTitle title={t('verifier.oldestFirst')} />
+    </>
   );
   const empty = (
     <EmptyView icon="check-circle" tone="success" title={t('verifier.emptyTitle')} message={t('verifier.emptyMessage')}>

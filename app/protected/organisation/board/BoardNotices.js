@@ -24,7 +24,9 @@ function VacancyRow({ timing, entries, getAction }) {
       tone="warning"
       title={t(`board.vacancies.${timing}`, { count: entries.length })}
       detail={isSingle ? formatEntryTitle(entries[0]) : formatList(posts)}
-      onPress={leadsToOffer ? () => navigation.setParams({ section: 'offer' }) : getAction(entries[0])?.onPress}
+      onPress={
+        leadsToOffer ? () => navigation.setParams({ section: 'offer', filter: 'all' }) : getAction(entries[0])?.onPress
+      }
     />
   );
 }

@@ -50,7 +50,7 @@ export function BoardRow({ entry, status, now, action }) {
     >
       {isOwn && <View style={styles.ownStripe} />}
       <Row gap="md" style={styles.content}>
-        <Column gap="xs">
+        <Column gap="sm">
           <View>
             <TimeTiles time={entry.start} color={isDone ? BOARD_COLORS.secondaryText : BOARD_COLORS.digit} />
             {status === 'running' && <ElapsedBar fraction={getElapsedFraction(entry, now)} />}

@@ -9,7 +9,7 @@ import { useNow } from '../../../../hooks/useNow.js';
 import { useEntryAction } from '../roster/useEntryAction.js';
 import { BoardNotices } from './BoardNotices.js';
 import { BoardEmptyRow, BoardPanel, BoardSkeletonRows } from './BoardPanel.js';
-import { BoardRow } from './BoardRow.js';
+import { BoardRows } from './BoardRows.js';
 
 function EmptyBoardButton({ membership }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ function EmptyBoardButton({ membership }) {
   if (isCoordinatorMembership(membership)) {
     return (
       <Button
-        label={t('roster.openEditor')}
+        label={t('console.titles.RosterEditor')}
         onPress={() => navigation.navigate('RosterEditor', { orgId: membership.orgId })}
       />
     );
@@ -47,9 +47,7 @@ export function BoardSection({ organisation, membership }) {
       {(entries) => (
         <ScrollContent query={query}>
           <BoardPanel now={now} updatedAt={query.dataUpdatedAt}>
-            {rows.map(({ entry, status }) => (
-              <BoardRow key={entry.id} entry={entry} status={status} now={now} action={getAction(entry)} />
-            ))}
+            <BoardRows rows={rows} now={now} getAction={getAction} />
             {rows.length === 0 && <BoardEmptyRow />}
           </BoardPanel>
           {rows.length === 0 && <EmptyBoardButton membership={membership} />}

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -19,6 +19,8 @@ import { useNow } from '../../../../hooks/useNow.js';
 import { useShiftRelation } from '../../../../hooks/useShiftRelation.js';
 import { formatDateTitle } from '../../../../lib/format/dates.js';
 import { OfferCard } from './OfferCard.js';
+
+const FILTERS = ['all', 'responses'];
 
 function buildOfferItems(shifts, now) {
   const activeShifts = shifts.filter((shift) => !hasEnded(shift, now));
@@ -45,17 +47,17 @@ function OfferEmptyView({ hasResponses, onShowAll }) {
   );
 }
 
+/** For a coordinator, the route parameter `filter` is one of `FILTERS`. */
 export function OfferSection({ organisation, membership }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isCoordinator = isCoordinatorMembership(membership);
-  const [hasResponses, setHasResponses] = useState(false);
+  const hasResponses = useRoute().params?.filter === 'responses' && isCoordinator;
   const query = useOrganisationOffer(organisation.id, { hasResponses });
   const getRelation = useShiftRelation();
   const items = buildOfferItems(query.data ?? [], useNow());
-  const filterOptions = [
-    { value: false, label: t('organisationOffer.all') },
-    { value: true, label: t('organisationOffer.withResponses') },
-  ];
+  const filterOptions = FILTERS.map((value) => ({ value, label: t(`organisationOffer.filters.${value}`) }));
+  const setFilter = (filter) => navigation.setParams({ filter });
 
   // A page of shifts that have all ended leaves nothing to scroll.
   useEffect(() => {
@@ -71,12 +73,12 @@ export function OfferSection({ organisation, membership }) {
     return <OfferCard shift={shift} relation={getRelation(shift)} isCoordinator={isCoordinator} />;
   }
 
-  const empty = <OfferEmptyView hasResponses={hasResponses} onShowAll={() => setHasResponses(false)} />;
+  const empty = <OfferEmptyView hasResponses={hasResponses} onShowAll={() => setFilter('all')} />;
   return (
     <>
       {isCoordinator && (
         <ScreenSection>
-          <SegmentedControl options={filterOptions} value={hasResponses} onChange={setHasResponses} />
+          <SegmentedControl options={filterOptions} value={hasResponses ? 'responses' : 'all'} onChange={setFilter} />
         </ScreenSection>
       )}
       <QueryView query={query}>

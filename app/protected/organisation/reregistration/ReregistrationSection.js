@@ -5,7 +5,6 @@ import { FigureCard } from '../../../../components/FigureCard.js';
 import { FORM_STATUS_TONES, ReregStatusBadge } from '../../../../components/ReregFormSummary.js';
 import {
   Button,
-  EmptyView,
   ListCard,
   ListRow,
   QueryView,
@@ -60,7 +59,7 @@ function YearRow({ year, form, onPress }) {
   );
 }
 
-export function ReregistrationSection({ organisation, membership }) {
+export function ReregistrationSection({ organisation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useOwnReregForms(organisation.id);
@@ -70,10 +69,6 @@ export function ReregistrationSection({ organisation, membership }) {
 
   function openYear(year) {
     navigation.navigate('ReregForm', { orgId: organisation.id, year: String(year) });
-  }
-
-  if (membership.userRole === 'staff') {
-    return <EmptyView icon="award" title={t('reregistration.staffTitle')} message={t('reregistration.staffMessage')} />;
   }
 
   const skeleton = (

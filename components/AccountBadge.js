@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../components/ui/index.js';
-import { DAY_MS, HOUR_MS } from '../../../functions/domain/amsterdamTime.js';
+import { DAY_MS, HOUR_MS } from '../functions/domain/amsterdamTime.js';
+import { useNow } from '../hooks/useNow.js';
+import { Badge } from './ui/index.js';
 
 const TONES_BY_STATUS = { pending: 'warning', verified: 'success', rejected: 'danger', suspended: 'danger' };
 
@@ -15,8 +16,9 @@ function formatWaitingTime(t, elapsedMs) {
 }
 
 /** The status of an account, or for a pending one how long it has been waiting. */
-export function AccountBadge({ account: { status, submittedAt }, now }) {
+export function AccountBadge({ account: { status, submittedAt } }) {
   const { t } = useTranslation();
+  const now = useNow();
   const label = status === 'pending' ? formatWaitingTime(t, now - submittedAt) : t(`accountStatuses.${status}`);
   return <Badge tone={TONES_BY_STATUS[status]} label={label} />;
 }

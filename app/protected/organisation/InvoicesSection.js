@@ -1,5 +1,5 @@
-import { OwnInvoiceList } from '../../../../components/OwnInvoiceList.js';
-import { useOwnInvoicesByYear } from '../../../../hooks/invoices.js';
+import { OwnInvoiceList } from '../../../components/OwnInvoiceList.js';
+import { useOwnInvoicesByYear } from '../../../hooks/invoices.js';
 
 export function InvoicesSection({ organisation }) {
   const invoicesByYear = useOwnInvoicesByYear();

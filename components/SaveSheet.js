@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Sheet, showSuccessToast, SubmitButton } from '../../../components/ui/index.js';
-import { useForm } from '../../../hooks/useForm.js';
+import { Sheet, showSuccessToast, SubmitButton } from './ui/index.js';
+import { useForm } from '../hooks/useForm.js';
 
 /** A sheet with the fields `children(form)`. Saving passes `buildInput(values)` to `mutation`. */
-export function SettingSheet({
-  title,
+export function SaveSheet({
   savedMessage,
   initialValues,
   schema,
@@ -13,6 +12,7 @@ export function SettingSheet({
   buildInput = (values) => values,
   onClose,
   children,
+  ...sheetProps
 }) {
   const { t } = useTranslation();
 
@@ -29,11 +29,11 @@ export function SettingSheet({
 
   return (
     <Sheet
-      title={title}
       error={mutation.error}
       actions={<SubmitButton label={t('common.save')} mutation={mutation} onPress={form.submitForm} />}
       hasChanges={form.dirty}
       onClose={onClose}
+      {...sheetProps}
     >
       {children(form)}
     </Sheet>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PersonPickerSheet } from '../../../components/PersonPickerSheet.js';
-import { useAccountSearch } from '../../../hooks/accountReviews.js';
-import { joinDetails } from '../../../lib/format/text.js';
+import { useAccountSearch } from '../hooks/accountReviews.js';
+import { formatRoleAndPlace } from '../lib/format/people.js';
+import { PersonPickerSheet } from './PersonPickerSheet.js';
 
 /** Searches every verified account, which only a verifier may do. */
 export function CoordinatorPickerSheet({ onPick, onClose }) {
@@ -14,9 +14,9 @@ export function CoordinatorPickerSheet({ onPick, onClose }) {
   return (
     <PersonPickerSheet
       title={t('newOrganisation.pickCoordinator')}
-      searchProps={{ placeholder: t('newOrganisation.searchPlaceholder'), value: searchText, onChange: setSearchText }}
+      searchProps={{ placeholder: t('verifier.searchPlaceholder'), value: searchText, onChange: setSearchText }}
       query={query}
-      getDetail={(account) => joinDetails(t(`roles.${account.role}`), account.placeName)}
+      getDetail={formatRoleAndPlace}
       onPick={onPick}
       onClose={onClose}
     />

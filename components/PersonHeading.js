@@ -1,4 +1,4 @@
-import { Avatar, Column, Row, Text } from '../../../components/ui/index.js';
+import { Avatar, Column, Row, Text } from './ui/index.js';
 
 /** The first line of a card about a person. `children` end the line. */
 export function PersonHeading({ name, detail, children }) {
