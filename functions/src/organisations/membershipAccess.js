@@ -10,7 +10,7 @@ export function parseOrgId(compositeId) {
   return compositeId.split('_')[0];
 }
 
-export function isOwnMembershipId(user, membershipId) {
+function isOwnMembershipId(user, membershipId) {
   return membershipId === getMembershipId(parseOrgId(membershipId), user.id);
 }
 
