@@ -1,15 +1,16 @@
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { markThreadRead, openThread, watchThread, watchThreads } from '../lib/api/chat.js';
 import { useUserId } from '../providers/SessionProvider.js';
-import { findCachedRecord } from './findCachedRecord.js';
 import { queryKeys } from './queryKeys.js';
 import { useFetchQuery } from './useFetchQuery.js';
+import { useListedRecord } from './useListedRecord.js';
 import { useLiveQuery } from './useLiveQuery.js';
 import { useWriteMutation } from './useWriteMutation.js';
 
 const THREAD_PAGE_SIZE = 30;
+const THREAD_LIST_KEYS = [queryKeys.chatThreads()];
 
 /** Threads reorder with every message, so a further page widens the one listener instead of adding a cursor. */
 export function useThreads() {
@@ -38,12 +39,11 @@ export function useUnreadMessageCount() {
 }
 
 export function useThread(threadId) {
-  const queryClient = useQueryClient();
-  return useLiveQuery({
+  const query = useLiveQuery({
     queryKey: queryKeys.chatThread(threadId),
     subscribe: (firebase, observer) => watchThread(firebase, threadId, observer),
-    placeholderData: () => findCachedRecord(queryClient, [queryKeys.chatThreads()], threadId),
   });
+  return useListedRecord(query, THREAD_LIST_KEYS, threadId);
 }
 
 /** A query and not a mutation: the call is idempotent, and should run on opening, on Retry and on reconnecting. */

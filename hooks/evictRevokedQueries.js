@@ -31,6 +31,11 @@ function refersToOrganisation({ queryKey, state }, orgId) {
   return JSON.stringify([queryKey, state.data]).includes(`"${orgId}`);
 }
 
+/** Its reply may predate the revocation, and there is no data yet that tells which organisation it concerns. */
+function isFirstFetchInFlight({ state }) {
+  return state.data === undefined && state.fetchStatus === 'fetching';
+}
+
 /** Empties the queries that `previousMemberships` allowed and `memberships` no longer do, on disk too. */
 export function evictRevokedQueries(queryClient, previousMemberships, memberships) {
   for (const previousMembership of previousMemberships) {
@@ -41,7 +46,8 @@ export function evictRevokedQueries(queryClient, previousMemberships, membership
     ).flatMap((level) => level.queryNames);
 
     queryClient.resetQueries({
-      predicate: (query) => revokedNames.includes(query.queryKey[0]) && refersToOrganisation(query, orgId),
+      predicate: (query) =>
+        revokedNames.includes(query.queryKey[0]) && (refersToOrganisation(query, orgId) || isFirstFetchInFlight(query)),
     });
   }
 }

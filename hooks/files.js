@@ -10,20 +10,23 @@ export function useFileAction(methodName) {
   return useMutation({ mutationFn: (input) => fileService[methodName](input) });
 }
 
-function countAcceptedMemberships(memberships) {
-  return memberships.filter((membership) => membership.status === 'accepted').length;
+function serialiseRoles(memberships) {
+  return memberships
+    .filter((membership) => membership.status === 'accepted')
+    .map(({ orgId, role }) => `${orgId}:${role}`)
+    .join();
 }
 
-/** Deletes the files on the phone at start-up, and whenever the user, their status or their memberships change. */
+/** Deletes the files on the phone at start-up, and whenever the user, their status or their organisation roles change. */
 export function useFileCleanup(account) {
   const { fileService } = useServices();
-  const { data: membershipCount } = useQuery({
+  const { data: serialisedRoles } = useQuery({
     queryKey: queryKeys.ownMemberships(),
     queryFn: skipToken,
-    select: countAcceptedMemberships,
+    select: serialiseRoles,
   });
 
   useEffect(() => {
     fileService.clearFiles().catch((error) => console.warn(`clearFiles failed: ${error.message}`));
-  }, [fileService, account?.id, account?.status, membershipCount]);
+  }, [fileService, account?.id, account?.status, serialisedRoles]);
 }

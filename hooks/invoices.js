@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import {
@@ -14,9 +13,9 @@ import {
 } from '../lib/api/invoices.js';
 import { updateAccount } from '../lib/api/users.js';
 import { useUserId } from '../providers/SessionProvider.js';
-import { findCachedRecord } from './findCachedRecord.js';
 import { queryKeys } from './queryKeys.js';
 import { useFetchQuery } from './useFetchQuery.js';
+import { useListedRecord } from './useListedRecord.js';
 import { useToday } from './useNow.js';
 import { usePagedQuery } from './usePagedQuery.js';
 import { useShareFile } from './useShareFile.js';
@@ -44,17 +43,14 @@ export function useOwnInvoicesByYear() {
   };
 }
 
-/** Starts from the copy in a cached list, so that an invoice opens at once, and offline. */
 export function useInvoice(invoiceId) {
-  const queryClient = useQueryClient();
-  return useFetchQuery({
+  const query = useFetchQuery({
     queryKey: queryKeys.invoice(invoiceId),
     fetchData: (firebase) => fetchInvoice(firebase, invoiceId),
-    initialData: () => findCachedRecord(queryClient, INVOICE_LIST_KEYS, invoiceId),
-    initialDataUpdatedAt: 0,
     // A notification opens an invoice because it has just changed.
     staleTime: 0,
   });
+  return useListedRecord(query, INVOICE_LIST_KEYS, invoiceId);
 }
 
 export function useShareInvoicePdf() {

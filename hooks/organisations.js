@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { matchesSearchText } from '../functions/domain/text.js';
@@ -9,21 +8,21 @@ import {
   fetchOrganisationsPage,
   updateOrganisation,
 } from '../lib/api/organisations.js';
-import { findCachedRecord } from './findCachedRecord.js';
 import { queryKeys } from './queryKeys.js';
 import { useFetchQuery } from './useFetchQuery.js';
+import { useListedRecord } from './useListedRecord.js';
 import { usePagedQuery } from './usePagedQuery.js';
 import { useWriteMutation } from './useWriteMutation.js';
 
 const RESULTS_PER_SCREEN = 15;
+const ORGANISATION_LIST_KEYS = [queryKeys.organisations()];
 
 export function useOrganisation(orgId) {
-  const queryClient = useQueryClient();
-  return useFetchQuery({
+  const query = useFetchQuery({
     queryKey: queryKeys.organisation(orgId),
     fetchData: (firebase) => fetchOrganisation(firebase, orgId),
-    placeholderData: () => findCachedRecord(queryClient, [queryKeys.organisations()], orgId),
   });
+  return useListedRecord(query, ORGANISATION_LIST_KEYS, orgId);
 }
 
 /** `data` is `{ organisation, billing }`. It is never cached: saving a stale form would undo a colleague's changes. */

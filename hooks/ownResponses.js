@@ -18,6 +18,13 @@ export function useRespondedHistory() {
   return useHistoryQuery(queryKeys.respondedHistory(), fetchRespondedHistoryPage);
 }
 
+/** Returns the user's response to `shiftId` from the lists that My shifts shows, or undefined. */
+export function useListedResponse(shiftId) {
+  const { data: upcomingResponses = [] } = useOwnResponses();
+  const { data: pastResponses = [] } = useRespondedHistory();
+  return [...upcomingResponses, ...pastResponses].find((response) => response.shiftId === shiftId);
+}
+
 export function useRespondToShifts() {
   return useWriteMutation({ write: respondToShifts, invalidates: [queryKeys.organisationOffer()] });
 }

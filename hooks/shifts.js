@@ -1,13 +1,12 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { comparePeriods } from '../functions/domain/periods.js';
 import { getEffectiveStatus } from '../functions/domain/shifts.js';
 import { watchOpenSeriesShifts, watchShift } from '../lib/api/shifts.js';
 import { useUserId } from '../providers/SessionProvider.js';
-import { findCachedRecord } from './findCachedRecord.js';
 import { useAcceptedMemberships } from './ownMemberships.js';
 import { queryKeys } from './queryKeys.js';
+import { useListedRecord } from './useListedRecord.js';
 import { useLiveQuery } from './useLiveQuery.js';
 import { useNow } from './useNow.js';
 import { useWriteMutation } from './useWriteMutation.js';
@@ -19,6 +18,8 @@ const SHIFT_LIST_KEYS = [
   queryKeys.organisationOffer(),
   queryKeys.seriesShifts(),
   queryKeys.postedHistory(),
+  queryKeys.agenda(),
+  queryKeys.workHistory('shifts'),
 ];
 
 /** The fetched queries that show shifts, or the roster entries behind them. */
@@ -39,13 +40,12 @@ export function useShiftMutation(write) {
 
 /** Without a `shiftId`, the query stays without data. */
 export function useShift(shiftId) {
-  const queryClient = useQueryClient();
-  return useLiveQuery({
+  const query = useLiveQuery({
     queryKey: queryKeys.shift(shiftId),
     subscribe: (firebase, observer) => watchShift(firebase, shiftId, observer),
-    placeholderData: () => findCachedRecord(queryClient, SHIFT_LIST_KEYS, shiftId),
     enabled: Boolean(shiftId),
   });
+  return useListedRecord(query, SHIFT_LIST_KEYS, shiftId);
 }
 
 /** Listens to the shifts in the series of `shift` that are still open, in date order. */

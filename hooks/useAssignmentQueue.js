@@ -1,6 +1,5 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
-import { MINUTE_MS } from '../functions/domain/amsterdamTime.js';
 import { getMonth } from '../functions/domain/dates.js';
 import { generateId } from '../lib/api/requests.js';
 import { saveRosterEntry } from '../lib/api/rosterActions.js';
@@ -34,8 +33,6 @@ export function useAssignmentQueue({ onError }) {
   const { mutate } = useMutation({
     mutationKey: [QUEUE_NAME],
     scope: { id: QUEUE_NAME },
-    // A pending mutation renews its garbage collection timer, which would spin with the app's default of 0.
-    gcTime: MINUTE_MS,
     mutationFn: (entry) => saveRosterEntry(firebase, { entry, requestId: generateId(firebase) }),
     onSuccess: (result, entry) => updateCache(entry),
     onError,

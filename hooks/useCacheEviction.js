@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { ACCESS } from '../functions/domain/access.js';
+import { queryKeys } from './queryKeys.js';
 
 /** Once an account is no longer verified, drops every query but those of the screen that it may still see. */
 export function useCacheEviction(account) {
@@ -11,6 +12,8 @@ export function useCacheEviction(account) {
   useEffect(() => {
     if (!isVerified) {
       queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+      // `useFileCleanup` observes this one on every screen.
+      queryClient.resetQueries({ queryKey: queryKeys.ownMemberships() });
     }
   }, [queryClient, isVerified, account?.status]);
 }

@@ -11,8 +11,10 @@ import { useConnectivitySync } from './useConnectivitySync.js';
 
 // Below 24.8 days, the longest delay that `setTimeout` accepts for `gcTime`.
 const CACHE_MAX_AGE_MS = 21 * DAY_MS;
+// Short, because inputs hold passwords and files. Not 0: a pending mutation renews this timer until it settles.
+const MUTATION_GC_TIME_MS = 1000;
 
-function createQueryClient() {
+export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       queries: {
@@ -21,7 +23,7 @@ function createQueryClient() {
         retry: (failureCount, error) => failureCount === 0 && isRetryableError(error),
       },
       // The default would queue an offline write and send it later, unseen.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
   });
 }

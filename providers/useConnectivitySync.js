@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { setNetworkEnabled, watchReachability } from '../lib/api/connection.js';
+import { restartNetwork, setNetworkEnabled, watchReachability } from '../lib/api/connection.js';
 import { useServices } from './ServicesProvider.js';
 import { useUserId } from './SessionProvider.js';
 
@@ -29,6 +29,13 @@ export function useConnectivitySync() {
       setNetworkEnabled(firebase, true);
     };
   }, [firebase, hasNetwork]);
+
+  useEffect(() => {
+    if (!hasNetwork || isReachable) {
+      return undefined;
+    }
+    return focusManager.subscribe((isFocused) => isFocused && restartNetwork(firebase));
+  }, [firebase, hasNetwork, isReachable]);
 
   useEffect(() => onlineManager.setOnline(hasNetwork && isReachable), [hasNetwork, isReachable]);
 }

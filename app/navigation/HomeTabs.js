@@ -7,6 +7,9 @@ import { TabBar } from './TabBar.js';
 const Tabs = createBottomTabNavigator();
 
 function getInitialTabName(account) {
+  if (account.role === 'staff') {
+    return account.isVerifier ? 'Profile' : 'Organisation';
+  }
   return account.role === 'practice_holder' ? 'MyShifts' : 'Search';
 }
 

@@ -1,4 +1,4 @@
-// The phone's network under test. Only loopback is reachable, and a test can cut it or drop single calls.
+// The phone's network under test. Only loopback is reachable, and a test can cut it, stall it or drop single calls.
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import NodeXmlHttpRequest from 'xhr2';
@@ -10,6 +10,7 @@ const nodeFetch = globalThis.fetch;
 const connectionListeners = new Set();
 const faultsByFunctionName = new Map();
 let isConnected = true;
+let stallPromise = null;
 
 function isReachable(url) {
   return isConnected && url.startsWith(LOOPBACK_ORIGIN);
@@ -21,11 +22,16 @@ class LoopbackXmlHttpRequest extends NodeXmlHttpRequest {
   }
 
   send(body) {
-    super.send(body || null);
+    if (stallPromise) {
+      stallPromise.then(() => this.send(body));
+    } else {
+      super.send(body || null);
+    }
   }
 }
 
 async function fetchFromLoopback(url, options) {
+  await stallPromise;
   const functionName = url.split('/').at(-1);
   const fault = faultsByFunctionName.get(functionName);
   faultsByFunctionName.delete(functionName);
@@ -57,6 +63,20 @@ export function resetNetwork() {
 export function setAirplaneMode(isEnabled) {
   isConnected = !isEnabled;
   act(() => connectionListeners.forEach((listener) => listener({ isConnected })));
+}
+
+/** Runs `performSteps` while the phone reports a connection on which no request is answered. */
+export async function runOnStalledNetwork(performSteps) {
+  let endStall;
+  stallPromise = new Promise((resolve) => {
+    endStall = resolve;
+  });
+  try {
+    await performSteps();
+  } finally {
+    stallPromise = null;
+    endStall();
+  }
 }
 
 /** The next call to `functionName` fails before it reaches the server. */
