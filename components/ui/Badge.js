@@ -11,7 +11,7 @@ export function Badge({ label, tone = 'neutral', icon }) {
   return (
     <View style={[styles.badge, { backgroundColor, borderColor: applyOpacity(borderColor, 0.4) }]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <Text variant="badge" color={tone} numberOfLines={1}>
+      <Text variant="badge" color={tone}>
         {label}
       </Text>
     </View>

@@ -35,6 +35,7 @@ export function Button({
   isDisabled = false,
   requiresNetwork = false,
   accessibilityLabel = label,
+  testID,
 }) {
   const guard = useOnlineGuard(onPress, requiresNetwork);
   const isInactive = isDisabled || guard.isBlocked;
@@ -43,10 +44,13 @@ export function Button({
 
   return (
     <Touchable
+      testID={testID}
       aria-label={accessibilityLabel}
       aria-disabled={isInactive}
       aria-busy={isLoading}
-      onPress={isDisabled || isLoading ? undefined : () => guard.onPress()}
+      // `disabled={false}` would override `aria-disabled`.
+      disabled={isDisabled || undefined}
+      onPress={isLoading ? undefined : () => guard.onPress()}
       style={[styles.button, { backgroundColor }, isPill && styles.pill, isLink && styles.link, fills && styles.fill]}
     >
       {isLoading && <ActivityIndicator size="small" color={textColor} />}

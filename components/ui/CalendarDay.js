@@ -1,7 +1,12 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER_RADIUS, FIXED_CELL_FONT_SCALE, MIN_TARGET_SIZE } from '../../lib/design/dimensions.js';
+import {
+  CORNER_RADIUS,
+  FIXED_CELL_FONT_SCALE,
+  MIN_CALENDAR_CELL_WIDTH,
+  MIN_TARGET_SIZE,
+} from '../../lib/design/dimensions.js';
 import { formatDate } from '../../lib/format/dates.js';
 import { useAppearance } from '../../providers/AppearanceProvider.js';
 import { Text } from './Text.js';
@@ -12,7 +17,7 @@ export const CalendarContext = createContext(null);
 
 export function CalendarDay({ date: { dateString: date, day } }) {
   const { colors, tones } = useAppearance();
-  const { today, selectedDates, minDate, maxDate, getMarks, onDayPress, onDayLongPress } = useContext(CalendarContext);
+  const { today, selectedDates, minDate, maxDate, getMarks, onDayPress } = useContext(CalendarContext);
   const isSelected = selectedDates.includes(date);
   const isDisabled = date < minDate || date > maxDate;
   const marks = getMarks?.(date) ?? [];
@@ -21,9 +26,9 @@ export function CalendarDay({ date: { dateString: date, day } }) {
     <Touchable
       aria-label={[formatDate(date, 'longDate'), ...marks.map((mark) => mark.label)].join(', ')}
       aria-selected={isSelected}
+      testID="calendar-cell"
       disabled={isDisabled}
       onPress={() => onDayPress(date)}
-      onLongPress={onDayLongPress && (() => onDayLongPress(date))}
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View
@@ -50,8 +55,7 @@ export function CalendarDay({ date: { dateString: date, day } }) {
 }
 
 const styles = StyleSheet.create({
-  // Seven days and a week number do not fit at 44 points each on the narrowest phones.
-  target: { alignSelf: 'stretch', minWidth: 0, height: MIN_TARGET_SIZE, padding: 1.5 },
+  target: { alignSelf: 'stretch', minWidth: MIN_CALENDAR_CELL_WIDTH, height: MIN_TARGET_SIZE, padding: 1.5 },
   disabled: { opacity: 0.35 },
   cell: {
     flex: 1,

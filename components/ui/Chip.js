@@ -38,7 +38,7 @@ export function Chip({
     >
       <View style={[styles.pill, colorStyle, guard.isBlocked && styles.blocked]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1}>
+        <Text variant="label" color={color}>
           {label}
         </Text>
       </View>
@@ -68,7 +68,7 @@ export function ChipScroller({ children, ...scrollProps }) {
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%', justifyContent: 'center' },
+  target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: SPACE.xs },
   pill: {
     minHeight: 36,
     flexDirection: 'row',
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderWidth: 1,
     borderRadius: CORNER_RADIUS.pill,
   },

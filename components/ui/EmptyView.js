@@ -15,12 +15,14 @@ export function EmptyView({ icon, tone = 'brand', title, message, children }) {
           <Icon name={icon} size={30} color={tone} />
         </View>
       </View>
-      <Text variant="section" role="heading" align="center">
-        {title}
-      </Text>
-      <Text color="secondaryText" align="center">
-        {message}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="section" role="heading" align="center">
+          {title}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {message}
+        </Text>
+      </View>
       {children}
     </View>
   );
@@ -36,6 +38,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: SPACE.xxl,
   },
+  texts: { gap: SPACE.sm, marginTop: SPACE.xs, marginBottom: SPACE.sm },
   ring: {
     alignSelf: 'center',
     padding: SPACE.xl,

@@ -2,15 +2,17 @@ import { CONTROL_HEIGHT, CORNER_RADIUS, SPACE } from '../../lib/design/dimension
 import { useAppearance } from '../../providers/AppearanceProvider.js';
 import { Column } from './Flex.js';
 import { Text } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 /** Puts a label above a control, and its error or hint below. `fills` takes an equal share of a row. */
 export function FieldFrame({ label, error, hint, fills, children }) {
+  useAnnouncement(error);
   return (
     <Column gap="xs" fills={fills}>
       {Boolean(label) && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error) && (
-        <Text variant="label" color="danger" role="alert" aria-live="polite">
+        <Text variant="label" color="danger" testID="field-error" role="alert">
           {error}
         </Text>
       )}

@@ -5,6 +5,7 @@ import { formatError } from '../../lib/format/errors.js';
 import { useAppearance } from '../../providers/AppearanceProvider.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 const ICONS_BY_TONE = { success: 'check-circle', warning: 'alert-triangle', danger: 'alert-circle' };
 
@@ -26,7 +27,9 @@ export function InlineAlert({ message, tone = 'neutral', icon = ICONS_BY_TONE[to
 
 /** The translated cause of a failed request, or nothing when `error` is null. */
 export function ErrorAlert({ error, action }) {
-  return error ? <InlineAlert tone="danger" message={formatError(error)} action={action} /> : null;
+  const message = error && formatError(error);
+  useAnnouncement(message);
+  return message ? <InlineAlert tone="danger" message={message} action={action} /> : null;
 }
 
 const styles = StyleSheet.create({

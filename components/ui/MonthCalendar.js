@@ -12,7 +12,7 @@ import {
   listDates,
 } from '../../functions/domain/dates.js';
 import { useToday } from '../../hooks/useNow.js';
-import { FIXED_CELL_FONT_SCALE, MIN_TARGET_SIZE, SPACE } from '../../lib/design/dimensions.js';
+import { FIXED_CELL_FONT_SCALE, MIN_CALENDAR_CELL_WIDTH, MIN_TARGET_SIZE, SPACE } from '../../lib/design/dimensions.js';
 import { formatDate, formatDateTitle } from '../../lib/format/dates.js';
 import { CalendarContext, CalendarDay } from './CalendarDay.js';
 import { Card } from './Card.js';
@@ -37,7 +37,7 @@ function AxisLabel({ text, label, onPress, style }) {
     return <View style={[styles.axisLabel, style]}>{content}</View>;
   }
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.axisLabel, style]}>
+    <Touchable testID="calendar-cell" aria-label={label} onPress={onPress} style={[styles.axisLabel, style]}>
       {content}
     </Touchable>
   );
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   axisLabel: { alignItems: 'center', justifyContent: 'center', paddingVertical: SPACE.xs },
   corner: { width: MIN_TARGET_SIZE },
-  weekday: { flex: 1, minWidth: 0 },
+  weekday: { flex: 1, minWidth: MIN_CALENDAR_CELL_WIDTH },
   weekNumber: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
   gridContainer: { flex: 1 },
   grid: { paddingLeft: 0, paddingRight: 0 },

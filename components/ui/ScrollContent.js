@@ -15,6 +15,7 @@ export function ScrollContent({ query, children, ...scrollProps }) {
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       refreshControl={usePullToRefresh(query)}
       contentContainerStyle={styles.container}
       {...scrollProps}

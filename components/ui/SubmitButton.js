@@ -9,6 +9,7 @@ export function SubmitButton({ mutation, label, ...buttonProps }) {
   const canRetry = mutation.error !== null && isRetryableError(mutation.error);
   return (
     <Button
+      testID="submit-button"
       label={canRetry ? t('common.retry') : label}
       isLoading={mutation.isPending}
       requiresNetwork

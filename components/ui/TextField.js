@@ -77,7 +77,14 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, minHeight: CONTROL_HEIGHT - 2, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    flex: 1,
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: CONTROL_HEIGHT - 2,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   multiline: { minHeight: 72, maxHeight: 160, paddingVertical: SPACE.md, textAlignVertical: 'top' },
   compactBox: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACE.lg, borderRadius: CORNER_RADIUS.sheet },
   compactInput: { minHeight: MIN_TARGET_SIZE },

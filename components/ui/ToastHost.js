@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -8,6 +9,9 @@ import { Card } from './Card.js';
 import { Column } from './Flex.js';
 import { IconTile } from './IconTile.js';
 import { Text } from './Text.js';
+
+const SLIDE_ANIMATION = { type: 'timing', duration: 200 };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function ToastCard({ isVisible, title, message, icon, tone, onPress }) {
   const { colors } = useAppearance();
@@ -34,7 +38,10 @@ const TOAST_CONFIG = { card: ({ isVisible, props }) => <ToastCard isVisible={isV
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast type="card" config={TOAST_CONFIG} topOffset={insets.top + SPACE.sm} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : SLIDE_ANIMATION;
+  return (
+    <Toast animationConfig={animationConfig} type="card" config={TOAST_CONFIG} topOffset={insets.top + SPACE.sm} />
+  );
 }
 
 const styles = StyleSheet.create({

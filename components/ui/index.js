@@ -46,5 +46,4 @@ export { ToastHost } from './ToastHost.js';
 export { showErrorToast, showSuccessToast, showToast } from './toasts.js';
 export { Touchable } from './Touchable.js';
 export { UnavailableView } from './UnavailableView.js';
-export { useOnlineGuard } from './useOnlineGuard.js';
 export { VirtualList } from './VirtualList.js';

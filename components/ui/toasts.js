@@ -6,7 +6,7 @@ import { formatError } from '../../lib/format/errors.js';
 
 export function showToast({ title, message, icon = 'info', tone = 'neutral', onPress }) {
   Toast.show({ type: 'card', props: { title, message, icon, tone, onPress } });
-  AccessibilityInfo.announceForAccessibility(title);
+  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
 }
 
 /** Confirms a finished action. `title` names its result. */

@@ -5,6 +5,8 @@ export const CORNER_RADIUS = { tile: 10, control: 12, card: 14, largeCard: 18, s
 export const GUTTER = SPACE.lg;
 export const CONTROL_HEIGHT = 48;
 export const MIN_TARGET_SIZE = 44;
+/** Seven days and a week number fit at 44 points each only from a screen width of 390 points. */
+export const MIN_CALENDAR_CELL_WIDTH = 34;
 export const MAX_CONTENT_WIDTH = 640;
 
 /** Caps text scaling inside cells of a fixed size, such as calendar days and avatars. */
