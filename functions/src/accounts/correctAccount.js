@@ -4,8 +4,8 @@ import { runAction } from '../infrastructure/runAction.js';
 import { addAuditEntry } from './auditLog.js';
 import { defineAccountChange } from './defineAccountChange.js';
 import { assertRegisterNumberAvailable, writeIdentity } from './identity.js';
+import { requireAccount } from './requireAccount.js';
 import { rewriteUserName } from './rewriteUserName.js';
-import { requireAccount } from './verifiers.js';
 
 function storeCorrection(context, input) {
   const { firestore } = context;

@@ -1,7 +1,7 @@
 import { ACCESS } from '../../domain/access.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
 import { createRefusal } from '../infrastructure/refusals.js';
-import { requireAccount } from './verifiers.js';
+import { requireAccount } from './requireAccount.js';
 
 /**
  * Defines a callable with which a verifier changes the account `input.userId`, never their own.

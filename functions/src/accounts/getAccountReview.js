@@ -6,7 +6,8 @@ import { defineCallable } from '../infrastructure/defineCallable.js';
 import { getRecordsByIds, listRecords } from '../infrastructure/records.js';
 import { listAcceptedMemberships } from '../organisations/memberships.js';
 import { listProofSummaries } from './proofs.js';
-import { getAccountSummary, getQueueQuery, requireAccount } from './verifiers.js';
+import { requireAccount } from './requireAccount.js';
+import { getAccountSummary, getQueueQuery } from './verifiers.js';
 
 const MAX_HISTORY_LENGTH = 10;
 

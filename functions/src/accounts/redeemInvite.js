@@ -7,12 +7,12 @@ import { FILE_FUNCTION_OPTIONS } from '../infrastructure/fileStore.js';
 import { getRecord } from '../infrastructure/records.js';
 import { runAction } from '../infrastructure/runAction.js';
 import { addAuditEntry } from './auditLog.js';
+import { buildVerifierNotifications } from './buildVerifierNotifications.js';
 import { createAuthAccount } from './createAuthAccount.js';
 import { assertRegisterNumberAvailable, reserveRegisterNumber } from './identity.js';
 import { limitFailedAttempts } from './limitFailedAttempts.js';
 import { addProofVersion, runWithStoredProof } from './proofs.js';
 import { requireOpenInvite } from './requireOpenInvite.js';
-import { buildVerifierNotifications } from './verifiers.js';
 
 /** Returns the inviter, or throws if `code` or `registerNumber` cannot be used. */
 async function checkRegistration(context, { code, registerNumber }, transaction) {

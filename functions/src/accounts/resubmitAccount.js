@@ -5,10 +5,11 @@ import { FILE_FUNCTION_OPTIONS } from '../infrastructure/fileStore.js';
 import { createRefusal } from '../infrastructure/refusals.js';
 import { runAction } from '../infrastructure/runAction.js';
 import { addAuditEntry } from './auditLog.js';
+import { buildVerifierNotifications } from './buildVerifierNotifications.js';
 import { assertRegisterNumberAvailable, writeIdentity } from './identity.js';
 import { addProofVersion, listProofs, runWithStoredProof } from './proofs.js';
+import { requireAccount } from './requireAccount.js';
 import { rewriteUserName } from './rewriteUserName.js';
-import { buildVerifierNotifications, requireAccount } from './verifiers.js';
 
 async function storeResubmission(context, { name, registerNumber, storedFile }) {
   const { firestore, now } = context;

@@ -4,7 +4,7 @@ import { runAction } from '../infrastructure/runAction.js';
 import { releaseUserWork } from '../matching/releaseUserWork.js';
 import { addAuditEntry } from './auditLog.js';
 import { defineAccountChange } from './defineAccountChange.js';
-import { requireAccount } from './verifiers.js';
+import { requireAccount } from './requireAccount.js';
 
 /** `action` names both the audit entry and the notification, which opens `path`. */
 const TRANSITIONS = [

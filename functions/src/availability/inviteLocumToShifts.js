@@ -4,8 +4,9 @@ import { defineCallable } from '../infrastructure/defineCallable.js';
 import { getRecord } from '../infrastructure/records.js';
 import { createRefusal } from '../infrastructure/refusals.js';
 import { runAction } from '../infrastructure/runAction.js';
+import { getRequestNotificationId } from './getRequestNotificationId.js';
 import { listCoverableShifts } from './listCoverableShifts.js';
-import { getRequestNotificationId, readOpenSeries } from './readOpenSeries.js';
+import { readOpenSeries } from './readOpenSeries.js';
 
 /** Asks a locum to respond to the shifts that they could cover. Asking again for the same series does nothing. */
 export const inviteLocumToShifts = defineCallable({

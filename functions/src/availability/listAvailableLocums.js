@@ -6,8 +6,9 @@ import { removeDuplicates } from '../../domain/arrays.js';
 import { listAvailableLocumsSchema } from '../../domain/schemas/availability.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
 import { getRecord, getRecordsByIds, listRecords } from '../infrastructure/records.js';
+import { getRequestNotificationId } from './getRequestNotificationId.js';
 import { listCoverableShifts } from './listCoverableShifts.js';
-import { getRequestNotificationId, readOpenSeries } from './readOpenSeries.js';
+import { readOpenSeries } from './readOpenSeries.js';
 
 const CANDIDATE_PAGE_SIZE = 30;
 const RECENT_MATCH_COUNT = 100;

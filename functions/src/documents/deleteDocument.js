@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { ACCESS } from '../../domain/access.js';
 import { deleteDocumentSchema } from '../../domain/schemas/documents.js';
+import { listProofs } from '../accounts/proofs.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
 import { deleteFile, markFileUnreferenced } from '../infrastructure/fileStore.js';
 import { listRecords } from '../infrastructure/records.js';
@@ -14,8 +15,7 @@ async function assertNotRequiredForReview({ firestore, user }, document, transac
   if (user.status !== 'pending' || document.kind !== 'register_proof') {
     return;
   }
-  const query = firestore.collection('documents').where('userId', '==', user.id).where('kind', '==', document.kind);
-  if ((await listRecords(query, transaction)).length === 1) {
+  if ((await listProofs(firestore, user.id, transaction)).length === 1) {
     const message = `documentId=${document.id} is the only register proof of pending userId=${user.id}`;
     throw createRefusal('failed-precondition', 'PROOF_UNDER_REVIEW', message);
   }

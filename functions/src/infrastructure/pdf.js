@@ -2,6 +2,8 @@
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
+import { PDF_MIME } from '../../domain/files.js';
+
 const PAGE_WIDTH = 595.28;
 const MARGIN = 56;
 const BOTTOM_MARGIN = 76;
@@ -118,5 +120,5 @@ export async function renderPdf({ title, subtitle, language }, drawContent) {
   drawContent(pdf);
   drawFooters(pdf, title);
   pdf.end();
-  return { mime: 'application/pdf', base64: (await buffer(pdf)).toString('base64') };
+  return { mime: PDF_MIME, base64: (await buffer(pdf)).toString('base64') };
 }

@@ -2,7 +2,7 @@ import { ACCESS } from '../../domain/access.js';
 import { matchResponsesSchema } from '../../domain/schemas/matching.js';
 import { getEffectiveStatus } from '../../domain/shifts.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
-import { assignSeries } from './operations/changeShift.js';
+import { assignSeries } from './operations/assignSeries.js';
 import { fillShift } from './operations/fillShift.js';
 import { listRemainders } from './operations/splitShift.js';
 import { processItems } from './processItems.js';

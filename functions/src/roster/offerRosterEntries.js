@@ -4,7 +4,7 @@ import { hasEnded } from '../../domain/periods.js';
 import { offerRosterEntriesSchema } from '../../domain/schemas/roster.js';
 import { buildShift } from '../../domain/shifts.js';
 import { defineCallable } from '../infrastructure/defineCallable.js';
-import { assignSeries } from '../matching/operations/changeShift.js';
+import { assignSeries } from '../matching/operations/assignSeries.js';
 import { processItems } from '../matching/processItems.js';
 import { runPlanningAction } from '../matching/state/runPlanningAction.js';
 import { requireMember } from '../organisations/memberships.js';

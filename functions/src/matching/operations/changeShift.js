@@ -1,7 +1,5 @@
-import { groupByKey } from '../../../domain/arrays.js';
-import { comparePeriods, hasEnded } from '../../../domain/periods.js';
+import { hasEnded } from '../../../domain/periods.js';
 import { getShiftSummary } from '../../../domain/responses.js';
-import { getSeriesFields } from '../../../domain/shifts.js';
 import { canManageShift, getShiftEntry } from '../state/selectors.js';
 
 export const EMPTY_MATCH_FIELDS = { matchedUserId: null, matchedUserName: null, partialMatch: null };
@@ -29,14 +27,5 @@ export function changeShift(state, shift, changes) {
   const entry = getShiftEntry(state, shift);
   if (entry?.shiftId === shift.id) {
     entry.isOffered = shift.status === 'open';
-  }
-}
-
-/** Makes one series of the new `shifts` of each poster and organisation. */
-export function assignSeries(shifts) {
-  const groups = groupByKey(shifts.toSorted(comparePeriods), (shift) => `${shift.posterId}/${shift.organisationId}`);
-  for (const seriesShifts of groups.values()) {
-    const seriesFields = getSeriesFields(seriesShifts.map((shift) => shift.id));
-    seriesShifts.forEach((shift) => Object.assign(shift, seriesFields));
   }
 }
