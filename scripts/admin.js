@@ -14,8 +14,10 @@ Options:
   --verifier      The account may invite GPs, review accounts and create organisations
   --place <text>  Postcode or place name from which distances are measured (default: Utrecht)
 
-It signs in with Application Default Credentials. To use the emulators instead, set
-FIREBASE_AUTH_EMULATOR_HOST and FIRESTORE_EMULATOR_HOST.`;
+It signs in with Application Default Credentials. With those of a person, Firebase Auth needs a quota project:
+  gcloud auth application-default set-quota-project <id>
+
+To use the emulators instead, set FIREBASE_AUTH_EMULATOR_HOST and FIRESTORE_EMULATOR_HOST.`;
 
 const OPTIONS = {
   project: { type: 'string' },
