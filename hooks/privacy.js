@@ -1,6 +1,7 @@
 import { useIsMutating } from '@tanstack/react-query';
 
 import { changePassword, deleteAccount, exportAccountData } from '../lib/api/privacy.js';
+import { useUserId } from '../providers/SessionProvider.js';
 import { useShareFile } from './useShareFile.js';
 import { useWriteMutation } from './useWriteMutation.js';
 
@@ -16,9 +17,10 @@ export function useExportAccountData() {
 
 /** Takes `onDeleted` because a deletion unmounts its caller, after which `mutate` calls no `onSuccess`. */
 export function useDeleteAccount({ onDeleted }) {
+  const userId = useUserId();
   return useWriteMutation({
     mutationKey: DELETION_MUTATION_KEY,
-    write: (firebase, input) => deleteAccount(firebase, input).then(onDeleted),
+    write: (firebase, input) => deleteAccount(firebase, { ...input, userId }).then(onDeleted),
   });
 }
 

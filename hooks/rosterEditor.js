@@ -64,6 +64,8 @@ export function useExistingEntries(orgId, range, { enabled }) {
   return useFetchQuery({
     queryKey: queryKeys.rosterEditor(orgId, 'range', range),
     fetchData: (firebase) => fetchEntries(firebase, { orgId, ...range }),
+    // A refetch after a lost reply would find the copies themselves, and leave nothing for Retry to send.
+    staleTime: Infinity,
     gcTime: 0,
     enabled,
   });

@@ -2,8 +2,16 @@ import { hashKey, onlineManager, useMutation, useQueryClient } from '@tanstack/r
 import { useRef } from 'react';
 
 import { ReasonError } from '../functions/domain/errors.js';
+import { SkippedItemsError } from '../lib/api/errors.js';
 import { generateId } from '../lib/api/requests.js';
 import { useServices } from '../providers/ServicesProvider.js';
+
+function getSettledStatus(error) {
+  if (!error) {
+    return 'success';
+  }
+  return error instanceof SkippedItemsError ? 'skipped' : 'error';
+}
 
 /**
  * The mutation behind every write. `write(firebase, { ...input, requestId })` is a `lib/api` function, and
@@ -11,7 +19,8 @@ import { useServices } from '../providers/ServicesProvider.js';
  *
  * - It fails at once while offline.
  * - `mutate` with the input of the request in flight does nothing, so a second tap is harmless.
- * - `mutate` with the input that just failed reuses its `requestId`, so the server acts on it once.
+ * - `mutate` with the input that just failed reuses its `requestId`, so the server acts on it once. Input
+ *   that the server skipped gets a new one, so that it is judged again.
  */
 export function useWriteMutation({ write, invalidates = [], mutationKey }) {
   const { firebase } = useServices();
@@ -28,7 +37,7 @@ export function useWriteMutation({ write, invalidates = [], mutationKey }) {
     },
     // A request that timed out may have been applied, so a failure invalidates too.
     onSettled: (data, error, request) => {
-      request.status = error ? 'error' : 'success';
+      request.status = getSettledStatus(error);
       invalidates.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
     },
   });

@@ -1,6 +1,9 @@
+import { ReasonError } from '../../functions/domain/errors.js';
+
 const REASONS_BY_FIREBASE_CODE = {
   'auth/invalid-credential': 'CREDENTIALS_INVALID',
   'auth/user-not-found': 'CREDENTIALS_INVALID',
+  'auth/user-mismatch': 'CREDENTIALS_INVALID',
   'auth/wrong-password': 'CREDENTIALS_INVALID',
   'auth/user-disabled': 'NOT_ALLOWED',
   'auth/invalid-email': 'EMAIL_INVALID',
@@ -16,6 +19,9 @@ const REASONS_BY_FIREBASE_CODE = {
 };
 
 const RETRYABLE_REASONS = ['REQUEST_TIMEOUT', 'SERVER_UNREACHABLE', 'TRANSACTION_CONTENTION', 'UNKNOWN_ERROR'];
+
+/** The server carried out a request and skipped every item. It repeats that result for the same `requestId`. */
+export class SkippedItemsError extends ReasonError {}
 
 export function getErrorReason(error) {
   return error.details?.reason ?? REASONS_BY_FIREBASE_CODE[error.code] ?? 'UNKNOWN_ERROR';

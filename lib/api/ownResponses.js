@@ -1,6 +1,6 @@
 import { collection, query, where } from 'firebase/firestore';
 
-import { ReasonError } from '../../functions/domain/errors.js';
+import { SkippedItemsError } from './errors.js';
 import { fetchPage, watchRecords } from './records.js';
 import { callFunction } from './requests.js';
 
@@ -21,7 +21,7 @@ export function fetchRespondedHistoryPage(firebase, { userId, dateBefore }, curs
 export async function respondToShifts(firebase, input) {
   const result = await callFunction(firebase, 'respondToShifts', input);
   if (result.shiftIds.length === 0) {
-    throw new ReasonError(result.skipped[0].reason, `respondToShifts skipped all of shiftIds=${input.shiftIds}`);
+    throw new SkippedItemsError(result.skipped[0].reason, `respondToShifts skipped all of shiftIds=${input.shiftIds}`);
   }
   return result;
 }

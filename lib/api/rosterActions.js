@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '../../functions/domain/arrays.js';
-import { ReasonError } from '../../functions/domain/errors.js';
 import { MAX_BULK_SIZE } from '../../functions/domain/schemas/matching.js';
+import { SkippedItemsError } from './errors.js';
 import { callFunction } from './requests.js';
 
 const BULK_TIMEOUT_MS = 60_000;
@@ -29,7 +29,7 @@ export function saveRosterEntries(firebase, { entries, ...input }) {
 export async function saveRosterEntry(firebase, { entry, requestId }) {
   const { skipped } = await saveRosterEntries(firebase, { orgId: entry.orgId, entries: [entry], requestId });
   if (skipped.length > 0) {
-    throw new ReasonError(skipped[0].reason, `saveRosterEntries skipped entryId=${entry.id}`);
+    throw new SkippedItemsError(skipped[0].reason, `saveRosterEntries skipped entryId=${entry.id}`);
   }
 }
 

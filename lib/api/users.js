@@ -10,6 +10,10 @@ export function watchAccount(firebase, userId, observer) {
   return watchRecord(doc(firebase.firestore, 'users', userId), observer);
 }
 
+export function fetchAccount(firebase, userId) {
+  return fetchRecord(doc(firebase.firestore, 'users', userId));
+}
+
 export function updateAccount(firebase, userId, changes) {
   return awaitRequest(updateDoc(doc(firebase.firestore, 'users', userId), changes));
 }
