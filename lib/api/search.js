@@ -7,9 +7,12 @@ import { comparePeriods } from '../../functions/domain/periods.js';
 import { fetchPage } from './records.js';
 
 // Firestore allows 100 filters and sort orders in disjunctive normal form: here 9 filters a cell, and 5 sort orders.
-export const MAX_SEARCH_CELL_COUNT = 10;
+const MAX_CELL_COUNT = 10;
 const MIN_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 480;
+
+/** A cursor has to include every field that has a range filter. */
+export const SEARCH_ORDER_FIELDS = ['date', 'start', 'lat', 'lon'];
 
 function getCursorFields({ cursor: [date, start, lat, lon, id] }) {
   return { date, start, lat, lon, id };
@@ -22,27 +25,26 @@ export function compareSearchOrder(left, right) {
 }
 
 /** The cells limit the index entries that Firestore scans, and the bounding box the documents that it returns. */
-function createSourceQuery(firebase, scope, organisationId) {
+export function listSearchFilters(scope, organisationId) {
   const { minLat, minLon, maxLat, maxLon } = getBoundingBox(scope, scope.radiusKm);
-  return query(
-    collection(firebase.firestore, 'shifts'),
-    where('status', '==', 'open'),
-    where('organisationId', '==', organisationId),
-    where('geohashes', 'array-contains-any', getCoveringCells(scope, scope.radiusKm, MAX_SEARCH_CELL_COUNT)),
-    where('lat', '>=', minLat),
-    where('lat', '<=', maxLat),
-    where('lon', '>=', minLon),
-    where('lon', '<=', maxLon),
-    where('date', '>=', scope.dateFrom),
-    ...(scope.dateTo ? [where('date', '<=', scope.dateTo)] : []),
-  );
+  return [
+    ['geohashes', 'array-contains-any', getCoveringCells(scope, scope.radiusKm, MAX_CELL_COUNT)],
+    ['status', '==', 'open'],
+    ['organisationId', '==', organisationId],
+    ['lat', '>=', minLat],
+    ['lat', '<=', maxLat],
+    ['lon', '>=', minLon],
+    ['lon', '<=', maxLon],
+    ['date', '>=', scope.dateFrom],
+    ...(scope.dateTo ? [['date', '<=', scope.dateTo]] : []),
+  ];
 }
 
 /** Each page doubles what has been read, so a filter that matches few shifts needs few round trips. */
 async function fetchSourcePage(firebase, scope, { organisationId, cursor, readCount = 0 }) {
-  const { items, nextCursor } = await fetchPage(createSourceQuery(firebase, scope, organisationId), {
-    // A cursor has to include every field that has a range filter.
-    orderFields: ['date', 'start', 'lat', 'lon'],
+  const filters = listSearchFilters(scope, organisationId).map((filter) => where(...filter));
+  const { items, nextCursor } = await fetchPage(query(collection(firebase.firestore, 'shifts'), ...filters), {
+    orderFields: SEARCH_ORDER_FIELDS,
     cursor,
     pageSize: Math.min(Math.max(readCount, MIN_PAGE_SIZE), MAX_PAGE_SIZE),
   });
