@@ -1,11 +1,6 @@
-import { Skeleton, SkeletonRows } from './ui/index.js';
+import { DetailSkeleton } from './DetailSkeleton.js';
 
 /** The shape of an `AmountCard` above a list. */
 export function InvoicesSkeleton() {
-  return (
-    <>
-      <Skeleton height={114} />
-      <SkeletonRows count={4} />
-    </>
-  );
+  return <DetailSkeleton cardHeight={114} />;
 }

@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CountBubble, Icon, ListRow } from './ui/index.js';
 
-/** A `ListRow` that leads to `count` items awaiting a decision. It keeps its own `detail` until `count` has loaded. */
-export function QueueRow({ count, ...rowProps }) {
+/**
+ * A `ListRow` that leads to `count` items awaiting a decision, or to at least that many with `hasNextPage`.
+ * It keeps its own `detail` until `count` has loaded.
+ */
+export function QueueRow({ count, hasNextPage = false, ...rowProps }) {
   const { t } = useTranslation();
   if (count === undefined) {
     return <ListRow detail="–" {...rowProps} />;
@@ -17,5 +20,12 @@ export function QueueRow({ count, ...rowProps }) {
       <Icon name="chevron-right" color="secondaryText" />
     </>
   );
-  return <ListRow {...rowProps} tone="warning" detail={t('console.awaitingReview', { count })} trailing={trailing} />;
+  return (
+    <ListRow
+      {...rowProps}
+      tone="warning"
+      detail={t(hasNextPage ? 'console.moreAwaitingReview' : 'console.awaitingReview', { count })}
+      trailing={trailing}
+    />
+  );
 }

@@ -15,10 +15,10 @@ const NOTIFIED_QUERY_KEYS = [
 /** Invalidates those of `NOTIFIED_QUERY_KEYS` whose data is older than the newest unread notification. */
 export function useNotificationRefresh() {
   const queryClient = useQueryClient();
-  const newestCreatedAt = Math.max(0, ...useUnreadNotifications().map((notification) => notification.createdAt));
+  const newestSentAt = Math.max(0, ...useUnreadNotifications().map((notification) => notification.sentAt));
 
   useEffect(() => {
-    const predicate = ({ state }) => state.data !== undefined && state.dataUpdatedAt < newestCreatedAt;
+    const predicate = ({ state }) => state.data !== undefined && state.dataUpdatedAt < newestSentAt;
     NOTIFIED_QUERY_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey, predicate }));
-  }, [queryClient, newestCreatedAt]);
+  }, [queryClient, newestSentAt]);
 }

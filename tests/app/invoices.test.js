@@ -37,6 +37,16 @@ describe('a member', () => {
     expect(await screen.findByText('€ 1.190,00')).toBeOnTheScreen();
   });
 
+  test('sees a new invoice without refreshing the list', async () => {
+    const setup = await backend.createInvoicingSetup();
+    await renderApp({ user: setup.member, path: 'invoices' });
+    await screen.findByText(/^Geen facturen in/);
+
+    await backend.createInvoice(setup);
+
+    expect(await screen.findByText(/^Gefactureerd in/)).toBeOnTheScreen();
+  });
+
   test('exports an invoice as a PDF from Profile after leaving', async () => {
     const setup = await backend.createInvoicingSetup();
     const invoice = await backend.createInvoice(setup);

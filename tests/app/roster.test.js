@@ -62,6 +62,20 @@ test('the board at 01:55 shows the entry that began at 23:00', async () => {
   expect(await screen.findByLabelText(/^23:00, Jij, Visitearts · sinds gisteren.*, Bezig$/)).toBeOnTheScreen();
 });
 
+test('the board collapses three ended entries while another is running', async () => {
+  const { organisation, member } = await backend.createInvoicingSetup();
+  for (const post of organisation.posts) {
+    await backend.createRosterEntry(organisation, null, { post, date: TOMORROW, start: '08:00', end: '17:00' });
+  }
+  await backend.createRosterEntry(organisation, member, { date: TOMORROW });
+  setPhoneClock(TOMORROW, '18:00');
+
+  await renderApp({ user: member, path: 'organisation' });
+
+  await screen.findByText('3 diensten zijn al voorbij');
+  expect(screen.queryAllByLabelText(/^08:00, /)).toHaveLength(0);
+});
+
 test('at midnight the board refetches and rolls over without a tap', async () => {
   const { organisation, coordinator, member } = await backend.createInvoicingSetup();
   await backend.createRosterEntry(organisation, member, { date: TODAY });

@@ -8,7 +8,7 @@ defineScene('Profile-settings', {
   prepare: (page) => page.getByRole('button', { name: 'Uitloggen' }).scrollIntoViewIfNeeded(),
   expectedText: 'Uitloggen',
 });
-defineScene('Profile-verifier', { userId: 'vera', path: 'profile', expectedText: 'Beheer' });
+defineScene('Profile-verifier', { userId: 'vera', path: 'profile', expectedText: '2 wachten op jou' });
 defineScene('Profile-pending', { userId: 'tim', path: 'profile', expectedText: 'Over jou' });
 defineScene('Privacy', { userId: 'sanne', path: 'privacy', expectedText: 'Wie ziet wat' });
 defineScene('AccountDeletion', { userId: 'lucas', path: 'deletion', expectedText: 'Nu afronden' });

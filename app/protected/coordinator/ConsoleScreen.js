@@ -4,19 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
 import { InlineQueryState } from '../../../components/InlineQueryState.js';
 import { QueueRow } from '../../../components/QueueRow.js';
-import { ListCard, ListRow, ScrollContent, SectionTitle } from '../../../components/ui/index.js';
+import { Column, ListCard, ListRow, ScrollContent, SectionTitle, Skeleton } from '../../../components/ui/index.js';
 import { hasEnded } from '../../../functions/domain/periods.js';
 import { useReviewCounts } from '../../../hooks/consoleCounts.js';
 import { useOrganisationOffer } from '../../../hooks/roster.js';
+import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWeekCoverage } from '../../../hooks/weekCoverage.js';
 import { CoverageCard } from './CoverageCard.js';
+
+function WeekCoverage({ orgId }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const query = useWeekCoverage(orgId);
+
+  if (query.data) {
+    return <CoverageCard orgId={orgId} days={query.data} />;
+  }
+  if (query.error || !isOnline) {
+    return <InlineQueryState query={query} />;
+  }
+  return (
+    <Column accessible role="progressbar" aria-label={t('common.loading')}>
+      <Skeleton height={184} />
+    </Column>
+  );
+}
 
 function ConsoleMenu({ orgId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const coverageQuery = useWeekCoverage(orgId);
   const offerQuery = useOrganisationOffer(orgId, { hasResponses: true });
   const { applicationCount, formCount } = useReviewCounts(orgId);
   const respondedShiftCount = offerQuery.data?.filter((shift) => !hasEnded(shift, now)).length;
@@ -31,11 +49,7 @@ function ConsoleMenu({ orgId }) {
 
   return (
     <ScrollContent query={offerQuery}>
-      {coverageQuery.data ? (
-        <CoverageCard orgId={orgId} days={coverageQuery.data} />
-      ) : (
-        <InlineQueryState query={coverageQuery} />
-      )}
+      <WeekCoverage orgId={orgId} />
       <ListCard>
         <ListRow {...getRouteProps('RosterEditor')} icon="calendar" tone="brand" detail={t('console.rosterHint')} />
         <ListRow {...getRouteProps('Invoicing')} icon="file-text" tone="weekend" detail={t('console.invoicingHint')} />
@@ -46,6 +60,7 @@ function ConsoleMenu({ orgId }) {
           icon="repeat"
           title={t('console.responses')}
           count={respondedShiftCount}
+          hasNextPage={offerQuery.hasNextPage}
           onPress={openRespondedShifts}
         />
         <QueueRow {...getRouteProps('Applications')} icon="user-plus" count={applicationCount} />

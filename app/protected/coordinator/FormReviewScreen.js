@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
+import { DetailSkeleton } from '../../../components/DetailSkeleton.js';
 import { MemberContactButtons } from '../../../components/MemberContactButtons.js';
 import { PersonHeading } from '../../../components/PersonHeading.js';
 import { ReregFormAnswers, ReregStatusBadge } from '../../../components/ReregFormSummary.js';
@@ -84,9 +85,9 @@ export function FormReviewScreen({ route }) {
 
   return (
     <CoordinatorScreen orgId={orgId} title={t('reregistration.formTitle', { year })} query={formQuery}>
-      <QueryView query={formQuery}>
+      <QueryView query={formQuery} skeleton={<DetailSkeleton />}>
         {(form) => (
-          <QueryView query={rosterQuery}>
+          <QueryView query={rosterQuery} skeleton={<DetailSkeleton />}>
             {(rosteredWork) => <FormReview form={form} rosteredWork={rosteredWork} />}
           </QueryView>
         )}

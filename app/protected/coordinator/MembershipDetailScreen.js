@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CoordinatorScreen } from '../../../components/CoordinatorScreen.js';
+import { DetailSkeleton } from '../../../components/DetailSkeleton.js';
 import { NoteCard } from '../../../components/NoteCard.js';
 import { QueryView, ScrollContent, SectionTitle } from '../../../components/ui/index.js';
 import { getMembershipId } from '../../../functions/domain/ids.js';
@@ -71,7 +72,9 @@ export function MembershipDetailScreen({ route }) {
 
   return (
     <CoordinatorScreen orgId={orgId} title={title} query={query}>
-      <QueryView query={query}>{(membership) => <MembershipDetail membership={membership} />}</QueryView>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {(membership) => <MembershipDetail membership={membership} />}
+      </QueryView>
     </CoordinatorScreen>
   );
 }

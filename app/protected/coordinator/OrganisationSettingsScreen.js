@@ -9,6 +9,7 @@ import {
   Row,
   ScrollContent,
   SectionTitle,
+  SkeletonFields,
   SubmitButton,
   Text,
   TextField,
@@ -93,7 +94,9 @@ export function OrganisationSettingsScreen({ route }) {
   const query = useOrganisationSettings(orgId);
   return (
     <CoordinatorScreen orgId={orgId} title={t('console.titles.OrganisationSettings')}>
-      <QueryView query={query}>{(settings) => <SettingsForm settings={settings} />}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonFields />}>
+        {(settings) => <SettingsForm settings={settings} />}
+      </QueryView>
     </CoordinatorScreen>
   );
 }

@@ -10,7 +10,7 @@ import {
   ScrollContent,
   SectionTitle,
   showSuccessToast,
-  SkeletonRows,
+  SkeletonFields,
   StackHeader,
   SubmitButton,
   TextField,
@@ -76,9 +76,9 @@ export function ApplyScreen({ route }) {
 
   return (
     <Screen header={header}>
-      <QueryView query={organisationQuery} skeleton={<SkeletonRows />}>
+      <QueryView query={organisationQuery} skeleton={<SkeletonFields />}>
         {(organisation) => (
-          <QueryView query={documentsQuery} skeleton={<SkeletonRows />}>
+          <QueryView query={documentsQuery} skeleton={<SkeletonFields />}>
             {(documents) => <ApplyForm organisation={organisation} documents={documents} />}
           </QueryView>
         )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { DetailSkeleton } from '../../../components/DetailSkeleton.js';
 import { EndMembershipSheet } from '../../../components/EndMembershipSheet.js';
 import { NoteCard } from '../../../components/NoteCard.js';
 import {
@@ -89,9 +90,9 @@ export function OrganisationDetailScreen({ route }) {
 
   return (
     <Screen header={<StackHeader title={t('tabs.Organisation')} />} query={ownQuery}>
-      <QueryView query={organisationQuery}>
+      <QueryView query={organisationQuery} skeleton={<DetailSkeleton />}>
         {(organisation) => (
-          <QueryView query={ownQuery}>
+          <QueryView query={ownQuery} skeleton={<DetailSkeleton />}>
             {(ownData) => <OrganisationDetail organisation={organisation} {...ownData} />}
           </QueryView>
         )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { QueryView, Screen } from '../../../components/ui/index.js';
+import { QueryView, Screen, Skeleton } from '../../../components/ui/index.js';
 import { useOrganisation } from '../../../hooks/organisations.js';
 import { HubHeader } from './HubHeader.js';
 import { SectionChips } from './SectionChips.js';
@@ -27,7 +27,7 @@ export function OrganisationHub({ membership, requestedSection, notice }) {
 
   return (
     <Screen header={header} query={organisationQuery}>
-      <QueryView query={organisationQuery}>
+      <QueryView query={organisationQuery} skeleton={<Skeleton height={420} />}>
         {(organisation) => <Section organisation={organisation} membership={membership} />}
       </QueryView>
     </Screen>

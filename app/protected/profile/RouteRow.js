@@ -34,8 +34,8 @@ function DocumentsRow(rowProps) {
 }
 
 function VerifierQueueRow(rowProps) {
-  const { data: accounts } = useVerifierQueue();
-  return <QueueRow count={accounts?.length} {...rowProps} />;
+  const { data: accounts, hasNextPage } = useVerifierQueue();
+  return <QueueRow count={accounts?.length} hasNextPage={hasNextPage} {...rowProps} />;
 }
 
 const ROW_COMPONENTS_BY_ROUTE = { Documents: DocumentsRow, VerifierQueue: VerifierQueueRow };

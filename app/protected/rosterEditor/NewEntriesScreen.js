@@ -9,7 +9,7 @@ import {
   DiscardGuard,
   QueryView,
   ScrollContent,
-  SkeletonRows,
+  SkeletonFields,
   SubmitButton,
 } from '../../../components/ui/index.js';
 import { useEntryResultReport } from '../../../components/useEntryResultReport.js';
@@ -103,7 +103,7 @@ export function NewEntriesScreen({ route }) {
 
   return (
     <CoordinatorScreen orgId={orgId} title={t('rosterEntry.add')} isModal>
-      <QueryView query={query} skeleton={<SkeletonRows />}>
+      <QueryView query={query} skeleton={<SkeletonFields />}>
         {(organisation) => <NewEntriesForm organisation={organisation} initialMonth={initialMonth} />}
       </QueryView>
     </CoordinatorScreen>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +55,7 @@ export function useEditorMode() {
   }, []);
 
   const leaveMode = () => setMode(BROWSING);
-  useBackButton(isSelecting || member !== null, leaveMode);
+  useBackButton(useIsFocused() && (isSelecting || member !== null), leaveMode);
 
   return {
     member,

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AccountBadge } from '../../../components/AccountBadge.js';
 import { CopyableValue } from '../../../components/CopyableValue.js';
 import { PersonHeading } from '../../../components/PersonHeading.js';
-import { Button, Card, showErrorToast } from '../../../components/ui/index.js';
+import { Button, Card, Row, showErrorToast } from '../../../components/ui/index.js';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout.js';
 import { formatRoleAndPlace } from '../../../lib/format/people.js';
 import { openExternalUrl } from '../../../lib/services/externalApps.js';
 
@@ -18,12 +19,15 @@ async function openPublicRegister(registerNumber) {
 
 export function IdentityCard({ account }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { registerNumber } = account;
+  const badge = <AccountBadge account={account} />;
   return (
     <Card isLarge>
       <PersonHeading name={account.name} detail={formatRoleAndPlace(account)}>
-        <AccountBadge account={account} />
+        {!isCompact && badge}
       </PersonHeading>
+      {isCompact && <Row>{badge}</Row>}
       {registerNumber && (
         <>
           <CopyableValue label={t('register.registerNumber')} value={registerNumber} />

@@ -8,6 +8,7 @@ import {
   Screen,
   ScrollContent,
   showSuccessToast,
+  SkeletonFields,
   StackHeader,
   UnavailableView,
 } from '../../../../components/ui/index.js';
@@ -79,7 +80,9 @@ export function ReregFormScreen({ route }) {
   const title = t('reregistration.formTitle', { year: route.params.year });
   return (
     <Screen header={<StackHeader overline={membershipQuery.data?.orgName} title={title} />} query={query}>
-      <QueryView query={query}>{renderContent}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonFields />}>
+        {renderContent}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,18 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { DetailSkeleton } from '../../../../components/DetailSkeleton.js';
 import { FigureCard } from '../../../../components/FigureCard.js';
 import { FORM_STATUS_TONES, ReregStatusBadge } from '../../../../components/ReregFormSummary.js';
-import {
-  Button,
-  ListCard,
-  ListRow,
-  QueryView,
-  ScrollContent,
-  SectionTitle,
-  Skeleton,
-  SkeletonRows,
-} from '../../../../components/ui/index.js';
+import { Button, ListCard, ListRow, QueryView, ScrollContent, SectionTitle } from '../../../../components/ui/index.js';
 import { removeDuplicates } from '../../../../functions/domain/arrays.js';
 import { sumHours } from '../../../../functions/domain/hours.js';
 import { isEditableForm, listFormYears } from '../../../../functions/domain/reregistration.js';
@@ -71,14 +63,8 @@ export function ReregistrationSection({ organisation }) {
     navigation.navigate('ReregForm', { orgId: organisation.id, year: String(year) });
   }
 
-  const skeleton = (
-    <>
-      <Skeleton height={192} />
-      <SkeletonRows />
-    </>
-  );
   return (
-    <QueryView query={query} skeleton={skeleton}>
+    <QueryView query={query} skeleton={<DetailSkeleton cardHeight={192} />}>
       {(forms) => (
         <ScrollContent query={query}>
           <ApprovedHoursCard forms={forms} lastYear={formYears[1]} onOpenYear={openYear} />
