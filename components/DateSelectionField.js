@@ -7,13 +7,12 @@ import { listWorkdays, toggleDates } from '../functions/domain/dateSelection.js'
 import { findPublicHoliday } from '../functions/domain/holidays.js';
 import { findDateError, getLatestAllowedDate } from '../functions/domain/periods.js';
 import { useNow } from '../hooks/useNow.js';
-import { formatDate } from '../lib/format/dates.js';
 import { formatReason } from '../lib/format/errors.js';
-import { formatList } from '../lib/format/text.js';
 import { useSheets } from '../providers/SheetProvider.js';
 import { CalendarLegend } from './CalendarLegend.js';
+import { HolidayNotice } from './HolidayNotice.js';
 import { RepeatWeekdaySheet } from './RepeatWeekdaySheet.js';
-import { Button, Column, FieldFrame, InlineAlert, MonthCalendar, Row } from './ui/index.js';
+import { Button, Column, FieldFrame, MonthCalendar, Row } from './ui/index.js';
 
 const HOLIDAY_TONE = 'danger';
 
@@ -22,20 +21,6 @@ function listLegendMarks(t, marks) {
   return marks.map((mark) =>
     mark.tone === HOLIDAY_TONE ? { ...mark, label: t('dateSelection.publicHoliday') } : mark,
   );
-}
-
-function HolidayNotice({ dates }) {
-  const { t } = useTranslation();
-  const holidays = dates
-    .filter(findPublicHoliday)
-    .map((date) =>
-      t('dateSelection.holiday', { holiday: t(`holidays.${findPublicHoliday(date)}`), date: formatDate(date) }),
-    );
-  if (holidays.length === 0) {
-    return null;
-  }
-  const message = t('dateSelection.holidays', { count: holidays.length, holidays: formatList(holidays) });
-  return <InlineAlert tone="warning" icon="flag" message={message} />;
 }
 
 /**
@@ -109,7 +94,7 @@ export function DateSelectionField({ value, onChange, error, getMarks, maxCount 
           onPress={() => changeSelection([])}
         />
       </Row>
-      <HolidayNotice dates={value} />
+      <HolidayNotice dates={value} onChange={changeSelection} />
     </Column>
   );
 }

@@ -27,7 +27,7 @@ export function ShiftCard({ shift, title, detail, timesLabel, badges, trailing, 
       <Card style={styles.card} {...cardProps}>
         <ShiftTypeStripe type={shift.type} />
         <Column gap="xs" fills>
-          <Row justify="space-between" align="flex-start" wraps={isCompact} style={styles.heading}>
+          <Row gap={null} justify="space-between" align="flex-start" wraps={isCompact} style={styles.heading}>
             <Text variant="rowTitle">{title}</Text>
             {timesLabel ? (
               <Text variant="strong">{timesLabel}</Text>
@@ -59,7 +59,7 @@ export function ShiftCard({ shift, title, detail, timesLabel, badges, trailing, 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: SPACE.md },
   stripe: { width: 4, alignSelf: 'stretch', borderRadius: CORNER_RADIUS.pill },
-  heading: { rowGap: 0 },
+  heading: { columnGap: SPACE.sm },
   badges: { gap: 6 },
   trailing: { maxWidth: '100%', marginLeft: 'auto' },
   action: { position: 'absolute', right: SPACE.md, bottom: SPACE.xs },

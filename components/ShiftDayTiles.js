@@ -65,18 +65,19 @@ function WeekTiles({ shifts, getState }) {
 export function ShiftDayTiles({ shifts, getState }) {
   const shiftsByMonth = groupByKey(shifts, (shift) => getMonth(shift.date));
   return (
-    <Column gap="sm" aria-hidden>
+    <Row wraps align="flex-start" aria-hidden>
       {[...shiftsByMonth].map(([month, monthShifts]) => (
-        <Column key={month} gap="xs">
+        <Column key={month} gap="xs" style={styles.month}>
           {shiftsByMonth.size > 1 && <Text variant="caption">{formatDateTitle(month, 'month')}</Text>}
           <WeekTiles shifts={monthShifts} getState={getState} />
         </Column>
       ))}
-    </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  month: { maxWidth: '100%' },
   week: { gap: 3, maxWidth: '100%' },
   tile: { alignItems: 'center', paddingVertical: 5, borderWidth: 1, borderRadius: SPACE.sm },
 });

@@ -15,6 +15,7 @@ export function ShiftTypeChips({ selectedTypes, onPress, role }) {
           label={t(`shiftTypes.${type}`)}
           isSelected={selectedTypes.includes(type)}
           onPress={() => onPress(type)}
+          fills
         />
       ))}
     </ChipGroup>

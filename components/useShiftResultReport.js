@@ -14,17 +14,17 @@ function buildSkippedItem({ id, reason }, shifts) {
 }
 
 /**
- * Returns `reportResult(shifts, { shiftIds, skipped })` for an action on several shifts: a toast with the text at
- * `successKey`, or a notice that names each skipped shift and its reason.
+ * Returns `reportResult(shifts, { shiftIds, skipped }, note)` for an action on several shifts: a toast with the
+ * text at `successKey` above the optional `note`, or a notice that names each skipped shift and its reason.
  */
 export function useShiftResultReport(successKey) {
   const { t } = useTranslation();
   const { openSheet } = useSheets();
 
-  return function reportResult(shifts, { shiftIds, skipped }) {
+  return function reportResult(shifts, { shiftIds, skipped }, note) {
     const successMessage = shiftIds.length > 0 ? t(successKey, { count: shiftIds.length }) : null;
     if (skipped.length === 0) {
-      showSuccessToast(successMessage);
+      showSuccessToast(successMessage, note);
       return;
     }
     openSheet(SkippedItemsSheet, {

@@ -10,6 +10,7 @@ import {
   InlineAlert,
   Screen,
   ScrollContent,
+  showSuccessToast,
   StackHeader,
   SubmitButton,
 } from '../../components/ui/index.js';
@@ -22,7 +23,7 @@ import { useForm } from '../../hooks/useForm.js';
 export function ResubmitScreen() {
   const { t } = useTranslation();
   const { name, registerNumber, rejectReason } = useAccount();
-  const resubmit = useResubmitAccount();
+  const resubmit = useResubmitAccount(() => showSuccessToast(t('resubmit.done')));
   const form = useForm({
     initialValues: { name, registerNumber, proof: null },
     schema: resubmitAccountSchema,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, ListCard, ListRow } from '../../components/ui/index.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatTimeAgo } from '../../lib/format/dates.js';
 import { joinDetails } from '../../lib/format/text.js';
@@ -8,6 +9,8 @@ import { joinDetails } from '../../lib/format/text.js';
 export function VerificationSteps({ account }) {
   const { t } = useTranslation();
   const now = useNow();
+  const isCompact = useIsCompactLayout();
+  const statusLabel = t(`accountStatuses.${account.status}`);
   const isRejected = account.status === 'rejected';
   const reviewTone = isRejected ? 'danger' : 'warning';
 
@@ -29,8 +32,8 @@ export function VerificationSteps({ account }) {
         icon={isRejected ? 'x' : 'clock'}
         tone={reviewTone}
         title={t('verification.review')}
-        detail={t('verification.reviewDetail')}
-        trailing={<Badge tone={reviewTone} label={t(`accountStatuses.${account.status}`)} />}
+        detail={isCompact ? statusLabel : t('verification.reviewDetail')}
+        trailing={!isCompact && <Badge tone={reviewTone} label={statusLabel} />}
       />
       <ListRow icon="lock" title={t('verification.access')} detail={t('verification.accessDetail')} />
     </ListCard>

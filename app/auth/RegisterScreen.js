@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, Screen, StackHeader, UnavailableView } from '../../components/ui/index.js';
+import { QueryView, Screen, SkeletonFields, StackHeader, UnavailableView } from '../../components/ui/index.js';
 import { INVITE_CODE_LENGTH, parseInviteCode } from '../../functions/domain/invites.js';
 import { useInviteValidation } from '../../hooks/registration.js';
 import { RegisterForm } from './RegisterForm.js';
@@ -18,6 +18,7 @@ export function RegisterScreen({ route }) {
     <Screen header={<StackHeader title={t('register.createAccount')} />}>
       <QueryView
         query={code.length === INVITE_CODE_LENGTH ? validation : { data: null }}
+        skeleton={<SkeletonFields count={3} />}
         unavailable={<UnavailableView title={t('errors.INVITE_INVALID')} message={t('landing.invalidMessage')} />}
       >
         {() => null}

@@ -12,6 +12,12 @@ export function formatShiftSpan(shifts) {
     : formatDateSpan(shifts.map((shift) => shift.date));
 }
 
+/** `08:00–17:00` if all of `shifts` have those times, and otherwise null. */
+export function formatSharedTimes(shifts) {
+  const timeRanges = shifts.map(formatTimeRange);
+  return new Set(timeRanges).size === 1 ? timeRanges[0] : null;
+}
+
 /** `maandag 8 februari`, `ma 8 feb en di 9 feb`, or the first three dates and the number of others. */
 export function formatShiftDates(shifts) {
   const dates = shifts.map((shift) => formatDate(shift.date, shifts.length === 1 ? 'longDate' : 'shortDate'));

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { getWeekNumber } from '../../functions/domain/dates.js';
+import { formatDateTitle } from '../../lib/format/dates.js';
 import { backend } from '../support/app/backend.js';
-import { getFirstMondayOfNextMonth } from '../support/app/dates.js';
+import { getFirstMondayOfNextMonth, listRelativeDates } from '../support/app/dates.js';
 import { countTaps, pressButton, pressCalendarDate, pressControl, pressTab } from '../support/app/interactions.js';
 import { openLink, renderApp } from '../support/app/renderApp.js';
 
@@ -70,4 +71,39 @@ test('a date that is marked as busy shows as a conflict in Search', async () => 
   openLink('search');
 
   expect(await screen.findByText('Je bent dan bezet')).toBeOnTheScreen();
+});
+
+test('a free date in the agenda opens Search for that date only', async () => {
+  const [locum, poster] = await Promise.all([backend.createUser(), backend.createPoster()]);
+  const dates = listRelativeDates([3, 4]);
+  await backend.createSeries(poster, dates, backend.getPointNearHome(locum, 5));
+  await renderApp({ user: locum, path: 'agenda' });
+  await pressCalendarDate(dates[1]);
+
+  await pressButton(/Aanbod op deze dag/);
+
+  expect(await screen.findByText(formatDateTitle(dates[1]))).toBeOnTheScreen();
+  expect(screen.queryByText(formatDateTitle(dates[0]))).not.toBeOnTheScreen();
+});
+
+test('an available locum who has responded cannot be asked', async () => {
+  const poster = await backend.createPoster();
+  const locum = await backend.createNeighbour(poster);
+  const shift = await backend.createShift(poster);
+  await backend.updateRecord(`users/${locum.id}`, {
+    'settings.isFindable': true,
+    'settings.travelGeohashes': shift.geohashes,
+  });
+  await backend.storeRecord('availability', {
+    userId: locum.id,
+    date: shift.date,
+    status: 'available',
+    dayParts: ['day'],
+  });
+  await backend.createResponse(locum, shift);
+
+  await renderApp({ user: poster, path: `shifts/${shift.id}/locums` });
+
+  expect(await screen.findByText('Heeft al gereageerd.')).toBeOnTheScreen();
+  expect(screen.queryByText('Vragen om te reageren')).not.toBeOnTheScreen();
 });

@@ -100,5 +100,5 @@ test('a colleague’s profile counts their past shifts for the user, not upcomin
 
   await renderApp({ user: poster, path: `colleagues/${locum.id}` });
 
-  expect(await screen.findByLabelText('Werkte voor jou: 2×')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Werkte bij jou: 2×')).toBeOnTheScreen();
 });

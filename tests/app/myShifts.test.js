@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import * as ShiftCardModule from '../../components/ShiftCard.js';
 import * as shiftsApi from '../../lib/api/shifts.js';
@@ -29,6 +30,47 @@ test('acceptance check 4: bulk edit changes the three open shifts and names the 
   expect(screen.getByText(formatDateTitle(filledShift.date))).toBeOnTheScreen();
   const storedShifts = await readShifts([...openShifts, filledShift]);
   expect(storedShifts.map((shift) => shift.start)).toEqual(['09:00', '09:00', '09:00', '08:00']);
+});
+
+test('bulk edit clears a rate that differs between the shifts', async () => {
+  const poster = await backend.createPoster();
+  const shifts = await Promise.all(['€ 80', '€ 90'].map((rateText) => backend.createShift(poster, { rateText })));
+  await renderApp({ user: poster });
+  await pressButton('Selecteren');
+  await pressButton('Alles');
+  await pressButton('2 wijzigen');
+
+  await pressButton('Tarief overal wissen');
+  await pressButton('Opslaan');
+
+  await screen.findByText('2 diensten gewijzigd');
+  expect(await readShifts(shifts)).toMatchObject([{ rateText: null }, { rateText: null }]);
+});
+
+if (Platform.OS === 'android') {
+  test('the back button leaves selection and stays on My shifts', async () => {
+    const poster = await backend.createPoster();
+    await backend.createShift(poster);
+    await renderApp({ user: poster });
+    await pressButton('Selecteren');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByLabelText('Open: 1')).toBeOnTheScreen();
+  });
+}
+
+test('scrolling to the end of the history loads its second page', async () => {
+  const poster = await backend.createPoster();
+  const dates = listRelativeDates(Array.from({ length: 31 }, (_, index) => -3 - index));
+  await backend.createSeries(poster, dates, { status: 'past' });
+  await renderApp({ user: poster });
+
+  fireEvent.scroll(await screen.findByText(formatDateTitle(dates[0])), {
+    nativeEvent: { contentOffset: { y: 1000 }, contentSize: { height: 4000 }, layoutMeasurement: { height: 3000 } },
+  });
+
+  expect(await screen.findByText(formatDateTitle(dates.at(-1)))).toBeOnTheScreen();
 });
 
 test('a long press on a series selects its shifts, and only those are cancelled', async () => {

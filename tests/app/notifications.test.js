@@ -112,14 +112,19 @@ test('marking everything as read clears the count on the bell', async () => {
   expect(await screen.findByRole('button', { name: 'Meldingen' })).toBeOnTheScreen();
 });
 
-test('permission is first asked on saving a filter, and a denial gives a hint that opens the settings', async () => {
-  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  const pushService = createFakePush({ token: null });
-  await renderApp({ user: await backend.createUser(), services: { pushService } });
-  await screen.findByText('Geen diensten binnen 25 km');
-  expect(await pushService.getPermission()).toBe('undetermined');
+test('permission is not asked at launch', async () => {
+  const { pushService } = await renderApp({ user: await backend.createUser() });
 
+  await screen.findByText('Geen diensten binnen 25 km');
+
+  expect(await pushService.getPermission()).toBe('undetermined');
+});
+
+test('permission that is denied on saving a filter gives a hint that opens the settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await renderApp({ user: await backend.createUser(), services: { pushService: createFakePush({ token: null }) } });
   await saveSearchFilter();
+
   await pressButton('Meldingen');
   await pressButton('Instellingen openen');
 

@@ -126,12 +126,19 @@ test('a matched shift is added to the calendar with its address', async () => {
   ]);
 });
 
-test('a locum who gives a shift back within 72 hours is asked to phone, and the shift reopens', async () => {
-  const { shift } = await openMatchedShift(1);
+test('a locum who gives a shift back within 72 hours is asked to phone', async () => {
+  await openMatchedShift(2);
 
   await pressButton('Ik kan toch niet');
-  await screen.findByText(/Bel Marieke daarom ook even/);
-  await screen.findByLabelText('Marieke de Vries bellen');
+
+  expect(await screen.findByText(/Bel Marieke daarom ook even/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Marieke de Vries bellen')).toBeOnTheScreen();
+});
+
+test('a shift that the locum gives back reopens', async () => {
+  const { shift } = await openMatchedShift(7);
+
+  await pressButton('Ik kan toch niet');
   await typeText('Reden', 'Ik ben ziek');
   await pressButton('Dienst teruggeven');
 

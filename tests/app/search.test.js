@@ -6,10 +6,14 @@ import { renderApp } from '../support/app/renderApp.js';
 
 async function renderSearchWithTwoShifts() {
   const [locum, poster] = await Promise.all([backend.createUser(), backend.createPoster({ name: 'André Yılmaz' })]);
-  await backend.createShift(poster, { practiceName: 'Dichtbij', ...backend.getPointNearHome(locum, 8) });
+  const nearbyShift = await backend.createShift(poster, {
+    practiceName: 'Dichtbij',
+    ...backend.getPointNearHome(locum, 8),
+  });
   await backend.createShift(poster, { practiceName: 'Verweg', ...backend.getPointNearHome(locum, 40) });
   await renderApp({ user: locum });
   await screen.findByText('Dichtbij');
+  return { nearbyShift };
 }
 
 test('acceptance check 5: a radius of 25 km lists the shift at 8 km and not the one at 40 km', async () => {
@@ -38,6 +42,16 @@ test('the name field finds a poster without diacritics', async () => {
   await typeText('Praktijk of huisarts', 'andre yilmaz');
 
   expect(await screen.findByText('Dichtbij')).toBeOnTheScreen();
+});
+
+test('a result that turns out to be cancelled leaves the list', async () => {
+  const { nearbyShift } = await renderSearchWithTwoShifts();
+  await backend.updateRecord(`shifts/${nearbyShift.id}`, { status: 'cancelled' });
+
+  await pressButton(/Dichtbij/);
+  await pressButton('Aanbod bekijken');
+
+  expect(await screen.findByText('Geen diensten binnen 25 km')).toBeOnTheScreen();
 });
 
 test('the agenda chip hides conflicting shifts and pages on to one that fits', async () => {
@@ -86,21 +100,30 @@ test("the switch turns a filter's notifications off", async () => {
   await waitFor(async () => expect((await readFilter()).notify).toBe(false));
 });
 
-test('a 21st filter is refused until another one is deleted', async () => {
+async function createLocumWithTwentyFilters() {
   const locum = await backend.createUser();
   const radiiKm = Array.from({ length: 20 }, (_, index) => 30 + index);
   await Promise.all(radiiKm.map((radiusKm, index) => backend.createSavedFilter(locum, { index, radiusKm })));
-  await renderApp({ user: locum });
+  return locum;
+}
+
+test('a 21st filter is refused with the reason', async () => {
+  await renderApp({ user: await createLocumWithTwentyFilters() });
   await screen.findByText('Geen diensten binnen 25 km');
+
   await pressButton('Filter bewaren');
   await pressButton('Bewaren');
-  expect(await screen.findByText('Je hebt al 20 filters bewaard. Verwijder er eerst een.')).toBeOnTheScreen();
 
-  await pressButton('Filters beheren');
+  expect(await screen.findByText('Je hebt al 20 filters bewaard. Verwijder er eerst een.')).toBeOnTheScreen();
+});
+
+test('deleting one of 20 filters makes room for a new one', async () => {
+  await renderApp({ user: await createLocumWithTwentyFilters(), path: 'saved-filters' });
   await pressButton('Meer acties voor Binnen 30 km van huis');
   await pressButton('Filter verwijderen');
   await pressButton('Verwijderen');
   await screen.findByText('19 van 20');
+
   await pressButton('Nieuw filter');
   await pressButton('Bewaren');
 

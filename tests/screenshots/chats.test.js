@@ -4,4 +4,4 @@ defineScene('Chats', { userId: 'sanne', path: 'chats', expectedText: 'Marieke de
 defineScene('Chats-empty', { userId: 'noor', path: 'chats', expectedText: 'Nog geen gesprekken' });
 defineScene('Thread', { userId: 'marieke', path: 'chats/sanne', expectedText: 'Praktijk De Linde' });
 defineScene('Thread-empty', { userId: 'noor', path: 'chats/alexandra', expectedText: 'Nog geen berichten' });
-defineScene('Thread-unavailable', { userId: 'noor', path: 'chats/bram', expectedText: 'Chatten kan niet' });
+defineScene('Thread-unavailable', { userId: 'noor', path: 'chats/bram', expectedText: 'Chatten is niet mogelijk' });

@@ -8,7 +8,7 @@ defineScene('ShiftDetail', { userId: 'noor', path: 'shifts/holiday-0', expectedT
 defineScene('ShiftDetail-poster', { userId: 'marieke', path: 'shifts/holiday-0', expectedText: 'Reeks toewijzen' });
 defineScene('ShiftDetail-filled', { userId: 'marieke', path: 'shifts/filled-0', expectedText: 'Bellen' });
 defineScene('ShiftDetail-matched', { ...MATCHED_SCENE, expectedText: 'Bellen' });
-defineScene('ShiftDetail-responded', { ...RESPONDED_SCENE, expectedText: 'Je bood 08:00–13:00 aan' });
+defineScene('ShiftDetail-responded', { ...RESPONDED_SCENE, expectedText: 'gereageerd voor 08:00–13:00' });
 defineScene('ShiftDetail-unavailable', {
   userId: 'eva',
   path: 'shifts/filled-0',

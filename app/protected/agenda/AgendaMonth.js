@@ -13,6 +13,7 @@ import {
   StatPanel,
   VirtualList,
 } from '../../../components/ui/index.js';
+import { getToday } from '../../../functions/domain/amsterdamTime.js';
 import { getMonth, getMonthRange, listDates } from '../../../functions/domain/dates.js';
 import { hasEnded, sumDurationMinutes } from '../../../functions/domain/periods.js';
 import { useOwnMemberships } from '../../../hooks/ownMemberships.js';
@@ -95,14 +96,15 @@ export function AgendaMonth({ query, month, selectedDate, onMonthChange, onDateC
       )}
     </>
   );
+  const searchDate = selectedDate && selectedDate >= getToday(now) ? selectedDate : undefined;
   const empty = (
     <ListCard>
       <ListRow
         icon="search"
         tone="brand"
         title={t('agenda.emptyTitle')}
-        detail={t('common.browseOffer')}
-        onPress={() => navigation.popTo('Home', { screen: 'Search' })}
+        detail={searchDate ? t('agenda.browseDay') : t('common.browseOffer')}
+        onPress={() => navigation.popTo('Home', { screen: 'Search', params: { date: searchDate } })}
       />
     </ListCard>
   );

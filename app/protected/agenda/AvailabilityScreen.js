@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DateSelectionField } from '../../../components/DateSelectionField.js';
+import { InlineQueryState } from '../../../components/InlineQueryState.js';
 import {
   ActionBar,
   DiscardGuard,
@@ -26,7 +27,8 @@ import { FindabilityCard } from './FindabilityCard.js';
 export function AvailabilityScreen({ route }) {
   const { t } = useTranslation();
   const { data: bookings = [] } = useUpcomingWork();
-  const { data: availabilityDays = [] } = useAvailabilityDays();
+  const query = useAvailabilityDays();
+  const availabilityDays = query.data ?? [];
   const save = useSaveAvailability();
   const today = useToday();
   const monthStart = `${route.params?.month}-01`;
@@ -53,7 +55,7 @@ export function AvailabilityScreen({ route }) {
   }
 
   return (
-    <Screen header={<StackHeader overline={t('agenda.title')} title={t('availability.title')} />}>
+    <Screen header={<StackHeader overline={t('agenda.title')} title={t('availability.title')} />} query={query}>
       <DiscardGuard hasChanges={form.dirty && dates.length > 0} />
       <ScrollContent>
         <FindabilityCard hasAvailableDays={availabilityDays.some((day) => day.status === 'available')} />
@@ -68,6 +70,7 @@ export function AvailabilityScreen({ route }) {
           initialMonth={initialMonth}
           getMarks={(date) => listAgendaMarks(t, { bookings, availabilityDays }, date)}
         />
+        {!query.data && <InlineQueryState query={query} rowCount={1} />}
       </ScrollContent>
       <ActionBar error={save.error}>
         <SubmitButton

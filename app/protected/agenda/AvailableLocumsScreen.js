@@ -11,7 +11,9 @@ import {
   UnavailableView,
   VirtualList,
 } from '../../../components/ui/index.js';
+import { canInvite } from '../../../functions/domain/invites.js';
 import { limitSeries } from '../../../functions/domain/limitSeries.js';
+import { useAccount } from '../../../hooks/account.js';
 import { useAvailableLocums } from '../../../hooks/availability.js';
 import { useSeriesResponses } from '../../../hooks/matching.js';
 import { useOpenSeriesShifts, useShift } from '../../../hooks/shifts.js';
@@ -21,6 +23,7 @@ import { AvailableLocumCard } from './AvailableLocumCard.js';
 function AvailableLocumList({ shifts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const account = useAccount();
   const query = useAvailableLocums(shifts.map((shift) => shift.id));
   const { data: responses = [] } = useSeriesResponses(shifts[0]);
 
@@ -40,6 +43,7 @@ function AvailableLocumList({ shifts }) {
 
   const empty = (
     <EmptyView icon="user-check" title={t('availableLocums.emptyTitle')} message={t('availableLocums.emptyMessage')}>
+      {canInvite(account) && <Button label={t('invites.invite')} onPress={() => navigation.navigate('Invites')} />}
       <Button variant="secondary" label={t('states.goBack')} onPress={navigation.goBack} />
     </EmptyView>
   );

@@ -20,7 +20,7 @@ export function formatDayParts(t, dayParts) {
 export function listAgendaMarks(t, { bookings, availabilityDays }, date) {
   const workMarks = bookings
     .filter((booking) => booking.date === date)
-    .map(({ type }) => ({ tone: SHIFT_TYPE_STYLES[type].tone, label: t(`shiftTypes.${type}`) }));
+    .map(({ type }) => ({ tone: SHIFT_TYPE_STYLES[type].tone, label: t(`agenda.workTypes.${type}`) }));
   const availabilityMarks = availabilityDays
     .filter((day) => day.date === date)
     .map(({ status }) => ({ tone: AVAILABILITY_STYLES[status].tone, label: t(`availability.statuses.${status}`) }));

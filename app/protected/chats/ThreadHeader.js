@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Column, RoundButton, Row, StackHeader, Text, Touchable } from '../../../components/ui/index.js';
 import { useProfile } from '../../../hooks/account.js';
 import { SPACE } from '../../../lib/design/dimensions.js';
-import { joinDetails } from '../../../lib/format/text.js';
+import { formatRoleAndPlace } from '../../../lib/format/people.js';
 
 export function ThreadHeader({ userId, name: threadMemberName }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function ThreadHeader({ userId, name: threadMemberName }) {
           </Text>
           {profile && (
             <Text variant="detail" numberOfLines={1}>
-              {joinDetails(t(`roles.${profile.role}`), profile.placeName)}
+              {formatRoleAndPlace(profile)}
             </Text>
           )}
         </Column>

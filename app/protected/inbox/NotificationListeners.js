@@ -5,6 +5,7 @@ import { useAccount } from '../../../hooks/account.js';
 import { useLocaleSync, usePushTokenSync } from '../../../hooks/deviceSync.js';
 import { useMarkNotificationsRead } from '../../../hooks/inbox.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
+import { useNotificationRefresh } from '../../../hooks/useNotificationRefresh.js';
 import { useTappedPush } from '../../../providers/LinkProvider.js';
 import { useNotificationToasts } from './useNotificationToasts.js';
 
@@ -26,6 +27,7 @@ function useMarkTappedPushRead() {
 
 function InboxListeners({ account, navigationRef }) {
   useLocaleSync(account);
+  useNotificationRefresh();
   useNotificationToasts(navigationRef);
   useMarkTappedPushRead();
   return null;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChatButton } from '../../../components/ChatButton.js';
 import { CoverageBar } from '../../../components/CoverageBar.js';
+import { MatchContactRow } from '../../../components/MatchContactRow.js';
 import { Avatar, Card, Column, Row, Text, Touchable } from '../../../components/ui/index.js';
 import { useWorkedShiftCount } from '../../../hooks/matching.js';
 import { formatTimeAgo, formatTimeRange } from '../../../lib/format/dates.js';
@@ -15,6 +16,7 @@ export function CandidateCard({ candidate, shift, now, children }) {
   const navigation = useNavigation();
   const viewerId = useUserId();
   const { userId, userName, userPlaceName, coveredPeriod, hasFullCoverage, message } = candidate;
+  const isMatched = shift.matchedUserId === userId;
   const shiftCount = useWorkedShiftCount({ posterId: viewerId, locumId: userId });
   const detail = joinDetails(
     userPlaceName,
@@ -38,6 +40,7 @@ export function CandidateCard({ candidate, shift, now, children }) {
       </Touchable>
       <CoverageBar shift={shift} coveredPeriod={coveredPeriod} />
       {Boolean(message) && <Text>{message}</Text>}
+      {isMatched && userId !== viewerId && <MatchContactRow shift={shift} />}
       <Row wraps>
         {userId !== viewerId && (
           <ChatButton
@@ -45,7 +48,8 @@ export function CandidateCard({ candidate, shift, now, children }) {
             shiftId={shift.id}
             label={t('responses.chat')}
             accessibilityLabel={t('responses.chatWith', { name: userName })}
-            fills={!children}
+            isPrimary={isMatched}
+            fills={isMatched || !children}
           />
         )}
         {children}

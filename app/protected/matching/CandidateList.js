@@ -65,7 +65,6 @@ export function CandidateList({ shift, responses, query }) {
           label={t('undoMatch.poster.confirm')}
           onPress={() => openSheet(UndoMatchSheet, { shift })}
           requiresNetwork
-          fills
         />
       );
     }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { PersonHeading } from '../../../components/PersonHeading.js';
 import { ShiftDayTiles } from '../../../components/ShiftDayTiles.js';
-import { Avatar, CheckMark, Column, Row, Text, Touchable } from '../../../components/ui/index.js';
+import { CheckMark, Column, Touchable } from '../../../components/ui/index.js';
 import { removeDuplicates } from '../../../functions/domain/arrays.js';
 import { formatTimeRange } from '../../../lib/format/dates.js';
 
@@ -43,14 +44,9 @@ export function PlanLocumRow({ locum, shifts, onPress }) {
       onPress={() => onPress(locum)}
     >
       <Column gap="sm">
-        <Row gap="md">
-          <Avatar name={locum.name} />
-          <Column fills>
-            <Text variant="rowTitle">{locum.name}</Text>
-            <Text variant="detail">{detail}</Text>
-          </Column>
+        <PersonHeading name={locum.name} detail={detail}>
           <CheckMark isChecked={isPlanned} />
-        </Row>
+        </PersonHeading>
         <ShiftDayTiles shifts={shifts} getState={(shift) => getDayState(locum, shift)} />
       </Column>
     </Touchable>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, InlineAlert, Text } from '../../../components/ui/index.js';
-import { formatShiftDates } from '../../../lib/format/shifts.js';
-import { capitaliseText } from '../../../lib/format/text.js';
+import { formatShiftDates, formatSharedTimes } from '../../../lib/format/shifts.js';
+import { capitaliseText, joinDetails } from '../../../lib/format/text.js';
 import { PlanLocumRow } from './PlanLocumRow.js';
 
 function formatHeadline(t, { dayCount, size, locumCount }) {
@@ -23,7 +23,14 @@ function UncoveredShiftsAlert({ shifts }) {
     <InlineAlert
       tone="warning"
       message={t('seriesPlan.staysOpen', { count: shifts.length, dates: capitaliseText(formatShiftDates(shifts)) })}
-      action={<Button variant="link" label={t('shiftActions.findLocums')} onPress={openLocums} />}
+      action={
+        <Button
+          variant="link"
+          label={t('seriesPlan.find')}
+          accessibilityLabel={t('shiftActions.findLocums')}
+          onPress={openLocums}
+        />
+      }
     />
   );
 }
@@ -38,7 +45,7 @@ export function ProposalCard({ shifts, seriesPlan: { plan, locums, isEdited, res
     <Card isLarge isSelected>
       <Column>
         <Text variant="overline" color="brand">
-          {isEdited ? t('seriesPlan.edited') : t('seriesPlan.proposal')}
+          {joinDetails(isEdited ? t('seriesPlan.edited') : t('seriesPlan.proposal'), formatSharedTimes(shifts))}
         </Text>
         <Text variant="section" role="heading" aria-live="polite">
           {formatHeadline(t, { dayCount: plan.length, size: shifts.length, locumCount: plannedLocums.length })}

@@ -63,8 +63,10 @@ export function SeriesPlanForm({ series }) {
 
   function handleSuccess({ shiftIds, skipped, remainderIds, carriedResponseCount }) {
     const getShiftId = (responseId) => plan.find((candidate) => candidate.id === responseId).shiftId;
-    reportResult(shifts, { shiftIds, skipped: skipped.map(({ id, reason }) => ({ id: getShiftId(id), reason })) });
-    if (carriedResponseCount > 0) {
+    const skippedShifts = skipped.map(({ id, reason }) => ({ id: getShiftId(id), reason }));
+    const hasNextPlan = carriedResponseCount > 0;
+    reportResult(shifts, { shiftIds, skipped: skippedShifts }, hasNextPlan ? t('responses.remainderNext') : null);
+    if (hasNextPlan) {
       openRemainders(navigation, remainderIds);
     } else if (skipped.length > 0) {
       setSubmittedSeries(null);

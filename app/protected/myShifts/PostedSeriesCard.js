@@ -70,7 +70,9 @@ export function PostedSeriesCard({ shifts, status, filledCount, onOpenShift, onS
       buttons={buttons}
       onLongPress={onSelect && (() => onSelect(shifts))}
       getRowProps={(shift) => ({
-        trailing: <ProgressBadge shift={shift} status={status} isCompact />,
+        trailing: (status !== 'open' || shift.responseCount > 0) && (
+          <ProgressBadge shift={shift} status={status} isCompact />
+        ),
         onPress: () => onOpenShift(shift),
         onLongPress: onSelect && (() => onSelect([shift])),
       })}

@@ -62,6 +62,14 @@ export function RespondedSeriesCard({ shifts, section, ...expansion }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openSheet } = useSheets();
+  const badges = (
+    <>
+      <Badge icon="layers" label={t('common.dayCount', { count: shifts.length })} />
+      {section === 'sent' && shifts.some((shift) => shift.partialPeriod) && (
+        <Badge tone="warning" label={t('coverage.partial')} />
+      )}
+    </>
+  );
   const buttonsBySection = {
     matched: <CalendarButton key={shifts[0].id} variant="tinted" icon="calendar" shifts={shifts} fills />,
     sent: (
@@ -80,7 +88,7 @@ export function RespondedSeriesCard({ shifts, section, ...expansion }) {
       {...expansion}
       shifts={shifts}
       detail={joinDetails(shifts[0].practiceName, shifts[0].placeName)}
-      badges={<Badge icon="layers" label={t('common.dayCount', { count: shifts.length })} />}
+      badges={badges}
       buttons={buttonsBySection[section]}
       getRowProps={(shift) => ({
         trailing: (section === 'closed' || shift.partialPeriod) && <OutcomeBadge shift={shift} section={section} />,

@@ -6,7 +6,7 @@ import { ShiftCard } from '../../../components/ShiftCard.js';
 import { Column, Icon, ListRow, Row } from '../../../components/ui/index.js';
 import { SPACE } from '../../../lib/design/dimensions.js';
 import { formatDateTitle, formatTimeRange } from '../../../lib/format/dates.js';
-import { formatShiftSpan } from '../../../lib/format/shifts.js';
+import { formatSharedTimes, formatShiftSpan } from '../../../lib/format/shifts.js';
 import { joinDetails } from '../../../lib/format/text.js';
 import { useAppearance } from '../../../providers/AppearanceProvider.js';
 
@@ -14,7 +14,7 @@ import { useAppearance } from '../../../providers/AppearanceProvider.js';
 export function SeriesCard({ shifts, isExpanded, onToggle, buttons, getRowProps, ...cardProps }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
-  const hasMixedTimes = new Set(shifts.map(formatTimeRange)).size > 1;
+  const hasMixedTimes = formatSharedTimes(shifts) === null;
 
   function renderRow(shift) {
     return (

@@ -7,6 +7,7 @@ import { resolveFilter } from '../../../functions/domain/savedFilters.js';
 import { useAccount } from '../../../hooks/account.js';
 import { useUpcomingBookings } from '../../../hooks/bookings.js';
 import { useShiftSearch } from '../../../hooks/search.js';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout.js';
 import { useSheets } from '../../../providers/SheetProvider.js';
 import { FilterChips } from './FilterChips.js';
 import { FilterSheet } from './FilterSheet.js';
@@ -18,11 +19,13 @@ import { useSearchCriteria } from './useSearchCriteria.js';
 export function SearchScreen({ navigation }) {
   const { t } = useTranslation();
   const { openSheet } = useSheets();
+  const isCompact = useIsCompactLayout();
   const account = useAccount();
   const bookings = useUpcomingBookings();
   const { criteria, setCriteria, savedFilter } = useSearchCriteria();
   const [hidesConflicts, setHidesConflicts] = useState(false);
   const filter = useMemo(() => resolveFilter(criteria, account), [criteria, account]);
+  const { radiusKm, placeName } = filter;
   const search = useShiftSearch(filter, hidesConflicts ? bookings : undefined);
   const isEmpty = search.data?.length === 0 && !search.hasNextPage;
 
@@ -33,7 +36,7 @@ export function SearchScreen({ navigation }) {
   const header = (
     <>
       <ScreenHeader
-        overline={t('search.overline', { radiusKm: filter.radiusKm, placeName: filter.placeName })}
+        overline={t(isCompact ? 'search.shortOverline' : 'search.overline', { radiusKm, placeName })}
         title={t('search.title')}
       >
         <RoundButton icon="bookmark" label={t('savedFilters.title')} onPress={openSavedFilters} />

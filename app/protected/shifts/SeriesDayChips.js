@@ -25,7 +25,7 @@ export function SeriesDayChips({ shifts, value, onChange }) {
   }
 
   return (
-    <Column>
+    <Column gap="xs">
       <Row justify="space-between" style={styles.heading}>
         <Text variant="label">{t('respond.seriesDays')}</Text>
         <Button
@@ -46,6 +46,7 @@ export function SeriesDayChips({ shifts, value, onChange }) {
                 accessibilityLabel={formatLabel(shift, formatDate(shift.date, 'longDate'))}
                 isSelected={value.includes(shift.id)}
                 onPress={() => onChange(toggleItem(value, shift.id))}
+                fills
               />
             ))}
           </ChipGrid>
@@ -56,5 +57,5 @@ export function SeriesDayChips({ shifts, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: -SPACE.sm, marginBottom: -SPACE.xs },
+  heading: { marginVertical: -SPACE.sm },
 });
