@@ -10,6 +10,7 @@ import {
   generateTestId,
   getRelativeDate,
   storeRecord,
+  storeRecords,
 } from './factories.js';
 
 /** A filter of 30 km around the user's home with notifications on, unless the options say otherwise. */
@@ -45,9 +46,8 @@ export function listFutureDates(dateCount) {
 }
 
 export function markDatesBusy(user, dates) {
-  const storeDay = (date) =>
-    storeRecord('availability', { id: `${user.id}_${date}`, userId: user.id, date, status: 'busy', dayParts: [] });
-  return Promise.all(dates.map(storeDay));
+  const buildDay = (date) => ({ id: `${user.id}_${date}`, userId: user.id, date, status: 'busy', dayParts: [] });
+  return storeRecords('availability', dates.map(buildDay));
 }
 
 export function deliverShiftCreated(shift) {

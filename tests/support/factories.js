@@ -5,6 +5,7 @@ import { createAccount } from '../../dev/createAccount.js';
 import { getToday } from '../../functions/domain/amsterdamTime.js';
 import { addDaysToDate } from '../../functions/domain/dates.js';
 import { getMembershipId, getResponseId } from '../../functions/domain/ids.js';
+import { buildMembership } from '../../functions/domain/organisations.js';
 import { buildResponse, resolveResponseWindow } from '../../functions/domain/responses.js';
 import { buildShift, getSeriesFields } from '../../functions/domain/shifts.js';
 import { getRecord, listRecords } from '../../functions/src/infrastructure/records.js';
@@ -43,9 +44,19 @@ export function findRecords(collectionPath, filters = {}) {
   );
 }
 
-export async function storeRecord(collectionPath, { id = generateTestId(), ...fields }) {
-  await backend.firestore.collection(collectionPath).doc(id).set(fields);
-  return { ...fields, id };
+/** Stores `records` in one commit. */
+export async function storeRecords(collectionPath, records) {
+  const batch = backend.firestore.batch();
+  const storedRecords = records.map(({ id = generateTestId(), ...fields }) => {
+    batch.set(backend.firestore.collection(collectionPath).doc(id), fields);
+    return { ...fields, id };
+  });
+  await batch.commit();
+  return storedRecords;
+}
+
+export async function storeRecord(collectionPath, record) {
+  return (await storeRecords(collectionPath, [record]))[0];
 }
 
 export function updateRecord(path, changes) {
@@ -75,8 +86,7 @@ export function createPoster(fields = {}) {
   });
 }
 
-/** An open practice day at the poster's home, a week from today, unless `fields` say otherwise. */
-export function createShift(poster, fields = {}) {
+function buildTestShift(poster, fields) {
   const shift = buildShift({
     posterId: poster.id,
     posterName: poster.name,
@@ -90,16 +100,20 @@ export function createShift(poster, fields = {}) {
     createdAt: new Date(),
     ...fields,
   });
-  return storeRecord('shifts', { ...shift, ...fields });
+  return { ...shift, ...fields };
 }
 
-/** Stores the first shift last, so that its trigger finds the whole series, as after one batch. */
-export async function createSeries(poster, dates, fields = {}) {
+/** An open practice day at the poster's home, a week from today, unless `fields` say otherwise. */
+export function createShift(poster, fields = {}) {
+  return storeRecord('shifts', buildTestShift(poster, fields));
+}
+
+export function createSeries(poster, dates, fields = {}) {
   const ids = dates.map(generateTestId);
-  const createAt = (index) =>
-    createShift(poster, { id: ids[index], date: dates[index], ...getSeriesFields(ids), ...fields });
-  const laterShifts = await Promise.all(dates.slice(1).map((_, index) => createAt(index + 1)));
-  return [await createAt(0), ...laterShifts];
+  const shifts = dates.map((date, index) =>
+    buildTestShift(poster, { id: ids[index], date, ...getSeriesFields(ids), ...fields }),
+  );
+  return storeRecords('shifts', shifts);
 }
 
 /** Stores a response without notifying anyone. It is partial if `availFrom` and `availTo` are given. */
@@ -148,19 +162,16 @@ export function createOrganisation(fields = {}) {
 export function createMembership(organisation, user, fields = {}) {
   return storeRecord('memberships', {
     id: getMembershipId(organisation.id, user.id),
-    orgId: organisation.id,
-    orgName: organisation.name,
-    userId: user.id,
-    userName: user.name,
-    userRole: user.role,
-    role: 'member',
-    status: 'accepted',
-    motivation: null,
-    documentIds: [],
-    createdAt: new Date(),
-    decidedAt: new Date(),
+    ...buildMembership({ organisation, user, createdAt: new Date(), decidedAt: new Date(), status: 'accepted' }),
     ...fields,
   });
+}
+
+/** A new user with a membership of `organisation`. */
+export async function createMember(organisation, membershipFields, userFields) {
+  const user = await createUser(userFields);
+  await createMembership(organisation, user, membershipFields);
+  return user;
 }
 
 /** A published evening entry a week from today, held by `user`, or vacant if `user` is null. */

@@ -3,6 +3,7 @@ import { addMonthsToMonth, getMonth, getMonthRange } from '../../functions/domai
 import { buildInvoiceDraft } from '../../functions/domain/invoiceProposals.js';
 import { callFunction } from './backend.js';
 import {
+  createMember,
   createMembership,
   createOrganisation,
   createRosterEntry,
@@ -31,10 +32,8 @@ export function buildBilling(fields = {}) {
 }
 
 /** An accepted member with complete billing details, unless `fields` say otherwise. */
-export async function createBillableMember(organisation, fields = {}) {
-  const member = await createUser({ billing: buildBilling(), ...fields });
-  await createMembership(organisation, member);
-  return member;
+export function createBillableMember(organisation, fields = {}) {
+  return createMember(organisation, {}, { billing: buildBilling(), ...fields });
 }
 
 /** The organisation has no holiday rate, so that amounts are the same on any date. */

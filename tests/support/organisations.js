@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createMembership, createOrganisation, createUser, findRecords } from './factories.js';
+import { getMembershipId } from '../../functions/domain/ids.js';
+import { createMember, createOrganisation, findRecords } from './factories.js';
 
 /** Returns a new user with a membership of `organisation`, and that membership's id. */
 export async function addUserToOrganisation(organisation, membershipFields, userFields) {
-  const user = await createUser(userFields);
-  const membership = await createMembership(organisation, user, membershipFields);
-  return { user, membershipId: membership.id };
+  const user = await createMember(organisation, membershipFields, userFields);
+  return { user, membershipId: getMembershipId(organisation.id, user.id) };
 }
 
 /** Returns a new organisation whose only member is its coordinator. */

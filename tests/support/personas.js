@@ -1,13 +1,7 @@
 import { test } from 'node:test';
 
-import { createMembership, createOrganisation, createUser, generateTestId } from './factories.js';
+import { createMember, createOrganisation, createUser, generateTestId } from './factories.js';
 import { assertFails, assertSucceeds, getFirestoreAs } from './rules.js';
-
-async function createMember(organisation, membershipFields, userFields) {
-  const user = await createUser(userFields);
-  await createMembership(organisation, user, membershipFields);
-  return user;
-}
 
 /** Returns an organisation, and one user for each relation to the platform and to that organisation. */
 export async function createPersonas() {

@@ -2,7 +2,7 @@
 import { formatNotification } from '../../functions/domain/notifications/formatNotification.js';
 import { callFunction } from './backend.js';
 import {
-  createMembership,
+  createMember,
   createOrganisation,
   createPoster,
   createResponse,
@@ -10,7 +10,6 @@ import {
   createShift,
   createUser,
   findRecords,
-  getRelativeDate,
   readRecord,
 } from './factories.js';
 
@@ -25,12 +24,8 @@ export const readEntry = (entry) => readRecord(`rosterEntries/${entry.id}`);
 export const listIds = (records) => records.map((record) => record.id);
 export const listSkipReasons = ({ skipped }) => skipped.map((item) => item.reason);
 
-export function listUpcomingDates(dateCount) {
-  return Array.from({ length: dateCount }, (_, index) => getRelativeDate(7 + index));
-}
-
 /** Returns the user's notifications with their English `title` and `body`. */
-export async function readInbox(user) {
+async function readInbox(user) {
   const notifications = await findRecords('notifications', { userId: user.id });
   return notifications.map((notification) => ({ ...notification, ...formatNotification(notification, 'en') }));
 }
@@ -106,11 +101,7 @@ export async function createMatch(options) {
 /** An organisation with a coordinator and two members, and a published evening `entry` of `holder`. */
 export async function createRosterTeam() {
   const organisation = await createOrganisation();
-  async function addMember(userFields, membershipFields) {
-    const user = await createUser(userFields);
-    await createMembership(organisation, user, membershipFields);
-    return user;
-  }
+  const addMember = (userFields, membershipFields) => createMember(organisation, membershipFields, userFields);
   const [coordinator, holder, colleague] = await Promise.all([
     addMember({ name: 'Pieter Smit', role: 'staff' }, { role: 'coordinator' }),
     addMember({ name: 'Joost Mulder' }),

@@ -3,6 +3,8 @@ import assert from 'node:assert/strict';
 import { mergeBookings } from '../../functions/domain/bookings.js';
 import { hasOverlap } from '../../functions/domain/periods.js';
 import { getCoverage, getShiftSummary } from '../../functions/domain/responses.js';
+import { listRecords } from '../../functions/src/infrastructure/records.js';
+import { backend } from './backend.js';
 import { findRecords } from './factories.js';
 
 /** Compares only the fields that `expectedFields` has. */
@@ -12,8 +14,9 @@ export function assertFields(record, expectedFields) {
 
 /** Returns every shift and response of `users`, and the entries of `organisation` if one is given. */
 export async function readPlanning(users, organisation) {
-  const findForUsers = async (collectionName, field) =>
-    (await Promise.all(users.map((user) => findRecords(collectionName, { [field]: user.id })))).flat();
+  const userIds = users.map((user) => user.id);
+  const findForUsers = (collectionName, field) =>
+    listRecords(backend.firestore.collection(collectionName).where(field, 'in', userIds));
   const [shifts, responses, entries] = await Promise.all([
     findForUsers('shifts', 'posterId'),
     findForUsers('responses', 'userId'),

@@ -1,5 +1,5 @@
-import { buildSavedFilter } from '../../functions/domain/savedFilters.js';
 import { buildRegistration, callSignedOut, createVerifier } from './accounts.js';
+import { createSavedFilter, postShift } from './alerts.js';
 import { backend, callFunction, deliverTrigger } from './backend.js';
 import {
   createPoster,
@@ -39,15 +39,10 @@ async function sendMessage(sender, recipient, text) {
 }
 
 async function receiveAlert(user, poster) {
-  const criteria = { nameText: null, place: null, radiusKm: 25, dateFrom: null, dateTo: null, types: [] };
   const date = getRelativeDate(20);
-  await storeRecord('savedFilters', {
-    id: `${user.id}_0`,
-    ...buildSavedFilter({ account: user, criteria, notify: true }),
-  });
+  await createSavedFilter(user);
   await storeRecord('availability', { userId: user.id, date, status: 'available', dayParts: ['day'] });
-  const shift = await createShift(poster, { date, lat: user.homeLat, lon: user.homeLon });
-  await deliverTrigger('onShiftCreated', `shifts/${shift.id}`, { shiftId: shift.id });
+  await postShift(poster, { date, lat: user.homeLat, lon: user.homeLon });
 }
 
 async function workForOrganisation(member) {

@@ -16,7 +16,14 @@ const environment = await initializeTestEnvironment({
 });
 after(() => environment.cleanup());
 
+// Each client opens its own connection, which takes longer than the operation under test.
+const clientsByUserId = new Map();
+
 /** Returns a client Firestore that is subject to the rules, signed in as `user`, or signed out for null. */
 export function getFirestoreAs(user) {
-  return (user ? environment.authenticatedContext(user.id) : environment.unauthenticatedContext()).firestore();
+  if (!clientsByUserId.has(user?.id)) {
+    const context = user ? environment.authenticatedContext(user.id) : environment.unauthenticatedContext();
+    clientsByUserId.set(user?.id, context.firestore());
+  }
+  return clientsByUserId.get(user?.id);
 }

@@ -7,9 +7,15 @@ import { buildRegistration, callSignedOut, listAuthUserIds, storeInvite } from '
 import { assertRefusal } from '../../support/assertions.js';
 import { backend, callFunction, runSchedule } from '../../support/backend.js';
 import { createDocument } from '../../support/documents.js';
-import { createOrganisation, createUser, findRecords, readRecord, updateRecord } from '../../support/factories.js';
+import {
+  createMember,
+  createOrganisation,
+  createUser,
+  findRecords,
+  readRecord,
+  updateRecord,
+} from '../../support/factories.js';
 import { callAsCoordinator, createInvoice, createInvoicingSetup } from '../../support/invoices.js';
-import { addUserToOrganisation } from '../../support/organisations.js';
 import { createActiveUser, dumpDocuments } from '../../support/privacy.js';
 
 function deleteAccount(user, requestFields) {
@@ -30,8 +36,8 @@ async function interruptDeletion(testContext, user, target, methodName) {
   failingMethod.mock.restore();
 }
 
-async function createCoordinator(organisation, fields) {
-  return (await addUserToOrganisation(organisation, { role: 'coordinator' }, fields)).user;
+function createCoordinator(organisation, fields) {
+  return createMember(organisation, { role: 'coordinator' }, fields);
 }
 
 describe('after the deletion of an active account', () => {

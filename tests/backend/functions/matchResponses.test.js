@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { getResponseId } from '../../../functions/domain/ids.js';
+import { listFutureDates } from '../../support/alerts.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { callFunction } from '../../support/backend.js';
 import {
@@ -23,7 +24,6 @@ import {
   EVENING_TIMES,
   findNotification,
   listIds,
-  listUpcomingDates,
   matchResponse,
   NIGHT_TIMES,
   readResponse,
@@ -65,7 +65,7 @@ test('a match marks the chosen response and declines the other', async () => {
 });
 
 test('matching 60 dates gives each responder one notification', async () => {
-  const { poster, locum, otherLocum, responses } = await createRespondedSeries(listUpcomingDates(60));
+  const { poster, locum, otherLocum, responses } = await createRespondedSeries(listFutureDates(60));
 
   await matchResponses(poster, responses);
 
@@ -74,7 +74,7 @@ test('matching 60 dates gives each responder one notification', async () => {
 });
 
 test('a locum who gets part of a series has one notification, which mentions the rest', async () => {
-  const { poster, locum, responses, otherResponses } = await createRespondedSeries(listUpcomingDates(3));
+  const { poster, locum, responses, otherResponses } = await createRespondedSeries(listFutureDates(3));
 
   await matchResponses(poster, [otherResponses[0], responses[1], responses[2]]);
 

@@ -32,10 +32,15 @@ defineCallableAccessTests("end another member's membership", {
   call: (user) => callOnNewMember(user, 'endMembership'),
 });
 
-test('setMemberRole appoints and notifies a coordinator', async () => {
-  const { user, membership } = await callOnNewMember(personas.coordinator, 'setMemberRole', { role: 'coordinator' });
+test('setMemberRole appoints a coordinator', async () => {
+  const { membership } = await callOnNewMember(personas.coordinator, 'setMemberRole', { role: 'coordinator' });
 
   assert.equal(membership.role, 'coordinator');
+});
+
+test('setMemberRole notifies the new coordinator', async () => {
+  const { user } = await callOnNewMember(personas.coordinator, 'setMemberRole', { role: 'coordinator' });
+
   assert.deepEqual(await listNotificationKinds(user), ['coordinator_appointed']);
 });
 

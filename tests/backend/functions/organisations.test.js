@@ -57,13 +57,20 @@ test('createOrganisation derives the place from the typed postcode', async () =>
   assert.deepEqual({ postcode, place }, { postcode: '3511 AB', place: 'Utrecht' });
 });
 
-test('createOrganisation appoints and notifies the first coordinator', async () => {
+test('createOrganisation appoints the first coordinator', async () => {
   const coordinator = await createUser({ role: 'staff' });
 
   const { orgId } = await createOrganisationAs(verifier, { coordinatorId: coordinator.id });
 
   const { role, status } = await readRecord(`memberships/${orgId}_${coordinator.id}`);
   assert.deepEqual({ role, status }, { role: 'coordinator', status: 'accepted' });
+});
+
+test('createOrganisation notifies the first coordinator', async () => {
+  const coordinator = await createUser({ role: 'staff' });
+
+  await createOrganisationAs(verifier, { coordinatorId: coordinator.id });
+
   assert.deepEqual(await listNotificationKinds(coordinator), ['coordinator_appointed']);
 });
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { getInstant } from '../../../functions/domain/amsterdamTime.js';
+import { listFutureDates } from '../../support/alerts.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { callFunction, runAtInstant } from '../../support/backend.js';
 import {
@@ -20,7 +21,6 @@ import {
   EVENING_TIMES,
   listIds,
   listSkipReasons,
-  listUpcomingDates,
   MORNING,
   NIGHT_TIMES,
   readResponse,
@@ -59,7 +59,7 @@ test('respondToShifts clamps the window to the shift', async () => {
 test('respondToShifts notifies the poster once for a series', async () => {
   const poster = await createPoster();
 
-  await respondToShifts(await createUser(), await createSeries(poster, listUpcomingDates(3)));
+  await respondToShifts(await createUser(), await createSeries(poster, listFutureDates(3)));
 
   assert.deepEqual(await summariseInbox(poster), ['response_received:3']);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { listFutureDates } from '../../support/alerts.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { callFunction } from '../../support/backend.js';
 import {
@@ -15,7 +16,6 @@ import {
   callWithEntries,
   cancelShifts,
   listSkipReasons,
-  listUpcomingDates,
   matchResponse,
   offerEntry,
   saveEntries,
@@ -28,7 +28,7 @@ const [holder, colleague] = await Promise.all([createUser(), createUser()]);
 await Promise.all([holder, colleague].map((user) => createMembership(organisation, user)));
 
 // The tests share their users, so each entry gets a date of its own.
-const unusedDates = listUpcomingDates(200);
+const unusedDates = listFutureDates(200);
 
 function createEntry(fields) {
   return createRosterEntry(organisation, holder, { date: unusedDates.pop(), ...fields });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { listFutureDates } from '../../support/alerts.js';
 import { assertRefusal } from '../../support/assertions.js';
 import {
   createMatchedShift,
@@ -20,7 +21,6 @@ import {
   EVENING_TIMES,
   findNotification,
   listSkipReasons,
-  listUpcomingDates,
   readEntry,
   readResponse,
   saveEntries,
@@ -52,13 +52,21 @@ function deleteEntries(user, entries) {
   return callWithEntries(user, 'deleteRosterEntries', entries);
 }
 
-test('a new entry is a draft of which its GP hears nothing', async () => {
+test('a new entry is a draft', async () => {
   const { organisation, coordinator, holder } = await createRosterTeam();
   const entry = buildEntry(organisation, holder);
 
   await saveEntries(coordinator, [entry]);
 
   assertFields(await readEntry(entry), { ...entry, userName: holder.name, status: 'draft' });
+});
+
+test('a GP is not notified of a draft', async () => {
+  const { organisation, coordinator, holder } = await createRosterTeam();
+  const entry = buildEntry(organisation, holder);
+
+  await saveEntries(coordinator, [entry]);
+
   assert.deepEqual(await summariseInbox(holder), []);
 });
 
@@ -93,11 +101,17 @@ test('the times of an ended entry can be corrected', async () => {
   assert.equal((await readEntry(entry)).end, '23:30');
 });
 
-test('an invoiced entry can be neither changed nor deleted', async () => {
+test('an invoiced entry cannot be changed', async () => {
   const { organisation, coordinator, holder } = await createRosterTeam();
   const entry = await createRosterEntry(organisation, holder, { date: getRelativeDate(-3), invoiceId: 'invoice' });
 
   assert.deepEqual(listSkipReasons(await saveEntries(coordinator, [{ ...entry, end: '23:30' }])), ['ENTRY_LOCKED']);
+});
+
+test('an invoiced entry cannot be deleted', async () => {
+  const { organisation, coordinator, holder } = await createRosterTeam();
+  const entry = await createRosterEntry(organisation, holder, { date: getRelativeDate(-3), invoiceId: 'invoice' });
+
   assert.deepEqual(listSkipReasons(await deleteEntries(coordinator, [entry])), ['ENTRY_LOCKED']);
 });
 
@@ -134,7 +148,7 @@ test('a published entry is not reassigned to a GP who is booked', async () => {
 test("a month's 400 entries are saved and published with one notification per member", async () => {
   const { organisation, coordinator, addMember } = await createRosterTeam();
   const members = await Promise.all(Array.from({ length: 25 }, () => addMember()));
-  const entries = listUpcomingDates(16).flatMap((date) =>
+  const entries = listFutureDates(16).flatMap((date) =>
     members.map((user) => buildEntry(organisation, user, { date })),
   );
   await saveEntries(coordinator, entries);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { listFutureDates } from '../../support/alerts.js';
 import { callFunction } from '../../support/backend.js';
 import { createRosterEntry, findRecords, getRelativeDate, updateRecord } from '../../support/factories.js';
 import {
@@ -10,7 +11,6 @@ import {
   createRosterTeam,
   EVENING_TIMES,
   listSkipReasons,
-  listUpcomingDates,
   offerEntry,
   readEntry,
   readShift,
@@ -45,9 +45,7 @@ test('the holder stays on the roster while the entry is offered', async () => {
 
 test('vacant entries that are offered together form one series, headed by the earliest', async () => {
   const { organisation, coordinator } = await createRosterTeam();
-  const entries = await Promise.all(
-    listUpcomingDates(3).map((date) => createRosterEntry(organisation, null, { date })),
-  );
+  const entries = await Promise.all(listFutureDates(3).map((date) => createRosterEntry(organisation, null, { date })));
 
   await offerEntries(coordinator, entries.toReversed());
 

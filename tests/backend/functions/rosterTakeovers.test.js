@@ -92,12 +92,19 @@ test('undoing a takeover returns the entry to the holder, on offer', async () =>
   assertFields(await readEntry(entry), { userId: holder.id, userName: holder.name, isOffered: true });
 });
 
-test('undoing a takeover tells the holder and the coordinator', async () => {
-  const { coordinator, holder, colleague, shift } = await createTakeover();
+test('undoing a takeover tells the holder that they are back on the roster', async () => {
+  const { holder, colleague, shift } = await createTakeover();
 
   await undoMatch(colleague, shift, { reason: 'Griep' });
 
   assert.match((await findNotification(holder, 'match_returned')).body, /back on the roster/);
+});
+
+test('undoing a takeover tells the coordinator the reason', async () => {
+  const { coordinator, colleague, shift } = await createTakeover();
+
+  await undoMatch(colleague, shift, { reason: 'Griep' });
+
   assert.match((await findNotification(coordinator, 'roster_match_undone')).body, /Griep/);
 });
 
@@ -159,11 +166,17 @@ test('cancelling a takeover returns the entry to the holder', async () => {
   assertFields(await readEntry(entry), { userId: holder.id, isOffered: false });
 });
 
-test('a takeover can be neither undone nor cancelled once the entry is offered again', async () => {
+test('a takeover cannot be undone once the entry is offered again', async () => {
   const { holder, colleague, entry, shift } = await createTakeover();
   await offerEntry(colleague, entry);
 
   await assertRefusal(undoMatch(holder, shift), 'ENTRY_HANDED_ON');
+});
+
+test('a takeover cannot be cancelled once the entry is offered again', async () => {
+  const { holder, colleague, entry, shift } = await createTakeover();
+  await offerEntry(colleague, entry);
+
   assert.deepEqual(listSkipReasons(await cancelShifts(holder, [shift])), ['ENTRY_HANDED_ON']);
 });
 

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { DAY_MS, getInstant } from '../../../functions/domain/amsterdamTime.js';
 import { getSeriesFields } from '../../../functions/domain/shifts.js';
 import { listInbox, listPushPayloads } from '../../support/alerts.js';
-import { backend, runSchedule } from '../../support/backend.js';
+import { runSchedule } from '../../support/backend.js';
 import {
   createMatchedShift,
   createOrganisation,
@@ -15,6 +15,7 @@ import {
   createUser,
   generateTestId,
   storeRecord,
+  storeRecords,
   updateRecord,
 } from '../../support/factories.js';
 
@@ -125,15 +126,7 @@ test('a suspended user gets no reminder', async () => {
 
 test('reminders continue beyond the first page of 200', async () => {
   const user = await createUser();
-  const batch = backend.firestore.batch();
-  for (let index = 0; index < 201; index += 1) {
-    batch.set(backend.firestore.collection('documents').doc(), {
-      userId: user.id,
-      title: 'VOG',
-      expiresOn: '2033-01-10',
-    });
-  }
-  await batch.commit();
+  await storeRecords('documents', Array(201).fill({ userId: user.id, title: 'VOG', expiresOn: '2033-01-10' }));
 
   await runSchedule('sendReminders', getInstant('2033-01-01', '17:00'));
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { listFutureDates } from '../../support/alerts.js';
 import { assertRefusal } from '../../support/assertions.js';
 import { createPoster, createSeries, createShift, findRecords, getRelativeDate } from '../../support/factories.js';
 import {
@@ -9,7 +10,6 @@ import {
   findNotification,
   listIds,
   listSkipReasons,
-  listUpcomingDates,
   MORNING,
   readResponse,
   readShift,
@@ -20,7 +20,7 @@ import { assertFields } from '../../support/planningAssertions.js';
 
 test('updateShifts changes the open shifts and skips the filled one', async () => {
   const { poster, shift: filledShift } = await createMatch();
-  const openShifts = await createSeries(poster, listUpcomingDates(3));
+  const openShifts = await createSeries(poster, listFutureDates(3));
 
   const result = await updateShifts(poster, [...openShifts, filledShift], { start: '09:00' });
 

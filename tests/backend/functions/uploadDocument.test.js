@@ -6,7 +6,7 @@ import { MAX_DOCUMENT_COUNT, MAX_DOCUMENT_VERSION_COUNT, MAX_FILE_BYTES } from '
 import { assertRefusal } from '../../support/assertions.js';
 import { callFunction } from '../../support/backend.js';
 import { buildPdfFile, countFileChunks, createDocument } from '../../support/documents.js';
-import { createUser, findRecords, readRecord, storeRecord } from '../../support/factories.js';
+import { createUser, findRecords, readRecord, storeRecords } from '../../support/factories.js';
 
 function uploadDocument(user, fields) {
   return callFunction(user, 'uploadDocument', { kind: 'vog', title: 'VOG', file: buildPdfFile(), ...fields });
@@ -112,7 +112,7 @@ test('the 51st version is refused', async () => {
 
 test('the 51st document is refused', async () => {
   const user = await createUser();
-  await Promise.all(Array.from({ length: MAX_DOCUMENT_COUNT }, () => storeRecord('documents', { userId: user.id })));
+  await storeRecords('documents', Array(MAX_DOCUMENT_COUNT).fill({ userId: user.id }));
 
   await assertRefusal(uploadDocument(user), 'TOO_MANY_DOCUMENTS');
 });
