@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import * as ShiftCardModule from '../../components/ShiftCard.js';
+import * as recordsApi from '../../lib/api/records.js';
 import * as shiftsApi from '../../lib/api/shifts.js';
 import { formatDateTitle } from '../../lib/format/dates.js';
 import { backend } from '../support/app/backend.js';
@@ -60,17 +61,27 @@ if (Platform.OS === 'android') {
   });
 }
 
-test('scrolling to the end of the history loads its second page', async () => {
-  const poster = await backend.createPoster();
-  const dates = listRelativeDates(Array.from({ length: 31 }, (_, index) => -3 - index));
-  await backend.createSeries(poster, dates, { status: 'past' });
-  await renderApp({ user: poster });
+describe('with one record per page', () => {
+  const { fetchPage } = recordsApi;
 
-  fireEvent.scroll(await screen.findByText(formatDateTitle(dates[0])), {
-    nativeEvent: { contentOffset: { y: 1000 }, contentSize: { height: 4000 }, layoutMeasurement: { height: 3000 } },
+  beforeEach(() => {
+    jest
+      .spyOn(recordsApi, 'fetchPage')
+      .mockImplementation((query, options) => fetchPage(query, { ...options, pageSize: 1 }));
   });
 
-  expect(await screen.findByText(formatDateTitle(dates.at(-1)))).toBeOnTheScreen();
+  afterEach(() => {
+    recordsApi.fetchPage.mockRestore();
+  });
+
+  test('reaching the end of the history loads its second page', async () => {
+    const poster = await backend.createPoster();
+    const [, olderShift] = await backend.createSeries(poster, listRelativeDates([-3, -4]), { status: 'past' });
+
+    await renderApp({ user: poster });
+
+    expect(await screen.findByText(formatDateTitle(olderShift.date))).toBeOnTheScreen();
+  });
 });
 
 test('a long press on a series selects its shifts, and only those are cancelled', async () => {

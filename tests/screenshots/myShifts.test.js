@@ -25,19 +25,23 @@ defineScene('MyShifts-selection', {
 });
 defineScene('MyShifts-responded', { userId: 'sanne', path: 'my-shifts', expectedText: 'Toegewezen aan jou' });
 defineScene('MyShifts-empty', { userId: 'noor', path: 'my-shifts?segment=posted', expectedText: 'Nog geen diensten' });
-for (const [sheetName, buttonName, expectedText] of [
-  ['EditShiftsSheet', /^\d+ wijzigen$/, 'Alleen wat je aanpast'],
-  ['CancelShiftsSheet', /^\d+ annuleren$/, 'rekenen op dit werk'],
-]) {
-  defineScene(sheetName, {
-    ...POSTED_SCENE,
-    prepare: async (page) => {
-      await selectAllShifts(page);
-      await clickButton(page, buttonName);
-    },
-    expectedText,
-  });
-}
+defineScene('EditShiftsSheet', {
+  ...POSTED_SCENE,
+  prepare: async (page) => {
+    await selectAllShifts(page);
+    await clickButton(page, /^\d+ wijzigen$/);
+    await page.getByLabel('Tarief (optioneel)').fill('€ 95 per uur');
+  },
+  expectedText: 'Alleen wat je aanpast',
+});
+defineScene('CancelShiftsSheet', {
+  ...POSTED_SCENE,
+  prepare: async (page) => {
+    await selectAllShifts(page);
+    await clickButton(page, /^\d+ annuleren$/);
+  },
+  expectedText: 'rekenen op dit werk',
+});
 defineScene('MyShifts-longPress', {
   ...POSTED_SCENE,
   prepare: async (page) => {
