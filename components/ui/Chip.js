@@ -1,4 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// Inside a sheet on Android, the sheet's pan gesture takes the touches of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { CORNER_RADIUS, GUTTER, SPACE } from '../../lib/design/dimensions.js';
 import { useAppearance } from '../../providers/AppearanceProvider.js';
@@ -9,13 +11,17 @@ import { useOnlineGuard } from './useOnlineGuard.js';
 
 const CHECKABLE_ROLES = ['checkbox', 'radio'];
 
-/** `role` is button, checkbox, radio or tab. The pill is 36 points high inside a 44-point target. */
+/**
+ * `role` is button, checkbox, radio or tab, and `fills` takes the free width of its line. The pill is 36 points
+ * high inside a 44-point target.
+ */
 export function Chip({
   label,
   icon,
   isSelected = false,
   onPress,
   role = 'button',
+  fills = false,
   requiresNetwork = false,
   accessibilityLabel = label,
 }) {
@@ -34,9 +40,9 @@ export function Chip({
       aria-disabled={guard.isBlocked}
       {...stateProps}
       onPress={() => guard.onPress()}
-      style={styles.target}
+      style={[styles.target, fills && styles.fillingTarget]}
     >
-      <View style={[styles.pill, colorStyle, guard.isBlocked && styles.blocked]}>
+      <View style={[styles.pill, fills && styles.fillingPill, colorStyle, guard.isBlocked && styles.blocked]}>
         {icon && <Icon name={icon} size={15} color={color} />}
         <Text variant="label" color={color}>
           {label}
@@ -80,6 +86,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER_RADIUS.pill,
   },
+  fillingTarget: { flexGrow: 1 },
+  fillingPill: { paddingHorizontal: SPACE.xs },
   blocked: { opacity: 0.5 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER, marginVertical: -SPACE.xs },

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

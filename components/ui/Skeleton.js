@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CENTERED_CONTENT_STYLE, CORNER_RADIUS, GUTTER, SPACE } from '../../lib/design/dimensions.js';
+import { CENTERED_CONTENT_STYLE, CONTROL_HEIGHT, CORNER_RADIUS, GUTTER, SPACE } from '../../lib/design/dimensions.js';
 import { useAppearance } from '../../providers/AppearanceProvider.js';
 import { Card } from './Card.js';
 import { Column, Row } from './Flex.js';
@@ -42,6 +42,16 @@ export function SkeletonRows({ count = 5 }) {
       ))}
     </ListCard>
   );
+}
+
+/** Placeholders in the shape of labelled form fields. */
+export function SkeletonFields({ count = 4 }) {
+  return Array.from({ length: count }, (_, index) => (
+    <Column key={index} gap="sm">
+      <Skeleton width="30%" />
+      <Skeleton height={CONTROL_HEIGHT} borderRadius={CORNER_RADIUS.control} />
+    </Column>
+  ));
 }
 
 /** Lays placeholders out as a screen's content, and announces them as loading. */

@@ -34,7 +34,9 @@ function ToastCard({ isVisible, title, message, icon, tone, onPress }) {
   );
 }
 
-const TOAST_CONFIG = { card: ({ isVisible, props }) => <ToastCard isVisible={isVisible} {...props} /> };
+const TOAST_CONFIG = {
+  card: ({ isVisible, props }) => (props.title ? <ToastCard isVisible={isVisible} {...props} /> : null),
+};
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();

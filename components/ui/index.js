@@ -35,7 +35,7 @@ export { SectionTitle } from './SectionTitle.js';
 export { SegmentedControl } from './SegmentedControl.js';
 export { SelectField } from './SelectField.js';
 export { Sheet } from './Sheet.js';
-export { Skeleton, SkeletonCards, SkeletonContent, SkeletonRows } from './Skeleton.js';
+export { Skeleton, SkeletonCards, SkeletonContent, SkeletonFields, SkeletonRows } from './Skeleton.js';
 export { StatPanel } from './StatPanel.js';
 export { SubmitButton } from './SubmitButton.js';
 export { SwitchRow } from './SwitchRow.js';
