@@ -5,6 +5,7 @@ import { getEarliestActiveDate, hasEnded } from '../functions/domain/periods.js'
 import { matchesShiftFilter } from '../functions/domain/shiftFilter.js';
 import { fetchSearchPage, mergeSearchPages } from '../lib/api/search.js';
 import { useAcceptedMemberships } from './ownMemberships.js';
+import { useOwnResponses } from './ownResponses.js';
 import { queryKeys } from './queryKeys.js';
 import { useNow } from './useNow.js';
 import { usePagedQuery } from './usePagedQuery.js';
@@ -39,6 +40,8 @@ function useNearbyShifts({ lat, lon, radiusKm, dateFrom, dateTo }) {
 export function useShiftSearch(filter, bookings) {
   const now = useNow();
   const query = useNearbyShifts(filter);
+  // The results are marked with the user's responses. Listening now saves a round trip after they arrive.
+  useOwnResponses();
   const shifts = useMemo(() => {
     const hasConflict = (shift) => bookings && findConflictingBooking(bookings, shift);
     return query.data?.filter(
