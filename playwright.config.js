@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { PROJECT_ID } from './dev/emulatorConfig.js';
 import { findChromium } from './dev/scripts/prerequisites.js';
@@ -14,9 +15,9 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 25_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   projects: [
-    { name: 'journeys', testDir: 'tests/browser' },
+    { name: 'journeys', testDir: 'tests/browser', workers: 2 },
     { name: 'screenshots', testDir: 'tests/screenshots' },
   ],
   use: {

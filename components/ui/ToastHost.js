@@ -42,7 +42,7 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const animationConfig = useReducedMotion() ? NO_ANIMATION : SLIDE_ANIMATION;
   return (
-    <Toast animationConfig={animationConfig} type="card" config={TOAST_CONFIG} topOffset={insets.top + SPACE.sm} />
+    <Toast animationConfig={animationConfig} type="card" config={TOAST_CONFIG} topOffset={insets.top + SPACE.xs} />
   );
 }
 

@@ -1,67 +1,77 @@
-import { expect, test } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 
-import { getTestEmail } from '../../dev/testLogins.js';
-import { openAppAs } from './browser.js';
+import { MINUTE_MS } from '../../functions/domain/amsterdamTime.js';
+import { ROUTE_NAMES } from './screenshots/coverage.js';
+import { createPreview } from './screenshots/preview.js';
+import { captureOfflineState, captureReadStates, captureWriteStates, getSkeleton } from './screenshots/states.js';
 
-const VARIANTS = {
-  light: { colorScheme: 'light', width: 390, height: 844, locale: 'nl-NL' },
-  dark: { colorScheme: 'dark', width: 390, height: 844, locale: 'nl-NL' },
-  narrow: { colorScheme: 'light', width: 320, height: 693, locale: 'nl-NL' },
-  english: { colorScheme: 'light', width: 390, height: 844, locale: 'en-GB' },
-};
+/** These routes show nothing that has to load beyond the user's own account and memberships. */
+const STATIC_ROUTE_NAMES = [
+  'About',
+  'AccountDeletion',
+  'AwaitingVerification',
+  'Billing',
+  'CreateOrganisation',
+  'Help',
+  'NewInvoice',
+  'NotificationSettings',
+  'Privacy',
+  'Profile',
+  'ResetPassword',
+  'Resubmit',
+  'SignIn',
+  'Suspended',
+];
 
-const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
+let sharedPreview = null;
 
-async function applySafeAreaInsets(page) {
-  const devToolsSession = await page.context().newCDPSession(page);
-  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+/** A changed clock and a granted push permission outlive a restart of the app. */
+async function hasLastingState(page) {
+  const [pageTime, isPushRegistered] = await page.evaluate(() => [Date.now(), 'pushRegistration' in localStorage]);
+  return isPushRegistered || Math.abs(pageTime - Date.now()) > MINUTE_MS;
 }
 
-async function applyVariant(page, { colorScheme, width, height, locale }) {
-  await page.emulateMedia({ colorScheme });
-  await page.setViewportSize({ width, height });
-  await page.evaluate((languageTag) => {
-    Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });
-    window.dispatchEvent(new Event('languagechange'));
-  }, locale);
-}
-
-/** Takes screenshots until two in a row are equal, so that the file shows no transition. */
-async function captureStableScreenshot(page, path) {
-  let previousImage = Buffer.alloc(0);
-  await expect(async () => {
-    const image = await page.screenshot({ path, animations: 'disabled' });
-    const isStable = image.equals(previousImage);
-    previousImage = image;
-    expect(isStable).toBe(true);
-  }).toPass({ intervals: [50] });
-}
+/** A test with a `preview`, which fails on any error that the preview has collected. */
+export const test = baseTest.extend({
+  preview: async ({ browser }, runTest) => {
+    sharedPreview ??= await createPreview(browser);
+    const { page, takeErrors } = sharedPreview;
+    await runTest(sharedPreview);
+    if (await hasLastingState(page)) {
+      sharedPreview = null;
+      await page.close();
+    }
+    expect(takeErrors()).toEqual([]);
+  },
+});
 
 /**
- * Registers a test that writes `screenshots/<name>.<variant>.png` for every variant. It opens `path` as the
- * seeded `userId` (signed out without one), runs `prepare(page)`, and waits for `expectedText`. Scenes share
- * the seed, so `prepare` must not save anything.
+ * Registers a test that opens `path` as the seeded `userId` (signed out without one), runs `prepare(page)`, waits
+ * for `expectedText` and captures the result. Writes stay pending, so that every scene finds the same seed.
+ *
+ * A scene that is named exactly as a route or sheet is also captured in the states of `screenshots/states.js`,
+ * unless `SCENE_STATES=0`.
  */
 export function defineScene(name, { userId, path, prepare, expectedText }) {
-  test(name, async ({ page }) => {
-    const errors = [];
-    page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => {
-      if (message.type() === 'error' && !/Failed to load resource|@firebase\/firestore/.test(message.text())) {
-        errors.push(message.text());
-      }
-    });
+  const isRoute = ROUTE_NAMES.includes(name);
+  const hasStates = (isRoute || name.endsWith('Sheet')) && process.env.SCENE_STATES !== '0';
+  // These sheets list the server's reasons for a request of which it skips every item.
+  const forwardsCallables = /^Skipped\w+Sheet$/.test(name);
 
-    await applySafeAreaInsets(page);
-    await (userId ? openAppAs(page, getTestEmail(userId), path) : page.goto(`/${path}`));
+  test(name, async ({ preview }) => {
+    const { page } = preview;
+    await preview.openApp({ userId, path, forwardsCallables });
     await prepare?.(page);
     await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-    await expect(page.getByRole('progressbar', { name: 'Bezig met laden' })).toHaveCount(0);
-    for (const [variantName, variant] of Object.entries(VARIANTS)) {
-      await applyVariant(page, variant);
-      await captureStableScreenshot(page, `screenshots/${name}.${variantName}.png`);
-    }
+    await expect(getSkeleton(page)).toHaveCount(0);
+    await preview.captureVariants(name);
 
-    expect(errors).toEqual([]);
+    if (hasStates && !forwardsCallables) {
+      await captureOfflineState(preview, name);
+      await captureWriteStates(preview, name);
+    }
+    if (hasStates && isRoute && !STATIC_ROUTE_NAMES.includes(name)) {
+      await captureReadStates(preview, name, { userId, path });
+    }
   });
 }
