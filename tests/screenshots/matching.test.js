@@ -10,6 +10,7 @@ defineScene('Responses-empty', {
   path: 'shifts/saturday-0/responses',
   expectedText: 'Waarnemers zoeken',
 });
+defineScene('Responses-matched', { userId: 'marieke', path: 'shifts/filled-0/responses', expectedText: 'Bellen' });
 defineScene('MatchSheet', {
   ...RESPONSES_SCENE,
   prepare: (page) => clickButton(page, 'Toewijzen aan Youssef El Amrani'),

@@ -65,6 +65,7 @@ export function CandidateList({ shift, responses, query }) {
           label={t('undoMatch.poster.confirm')}
           onPress={() => openSheet(UndoMatchSheet, { shift })}
           requiresNetwork
+          fills
         />
       );
     }

@@ -5,16 +5,15 @@ import { ChipGrid } from '../../../components/ChipGrid.js';
 import { Button, Chip, Column, Row, Text } from '../../../components/ui/index.js';
 import { groupByKey, toggleItem } from '../../../functions/domain/arrays.js';
 import { getMonth } from '../../../functions/domain/dates.js';
-import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout.js';
 import { SPACE } from '../../../lib/design/dimensions.js';
 import { formatDate, formatDateTitle, formatWeekdayLetters } from '../../../lib/format/dates.js';
 import { joinDetails } from '../../../lib/format/text.js';
 
+const WORKDAYS_PER_WEEK = 5;
+
 /** Ticks `shifts` of a series, by month. `value` lists shift ids. */
 export function SeriesDayChips({ shifts, value, onChange }) {
   const { t } = useTranslation();
-  // Five columns put a working week on each line.
-  const dayColumnCount = useIsCompactLayout() ? 4 : 5;
   const shiftsByMonth = groupByKey(shifts, (shift) => getMonth(shift.date));
   const hasSharedDates = new Set(shifts.map((shift) => shift.date)).size < shifts.length;
   const shiftIds = shifts.map((shift) => shift.id);
@@ -37,7 +36,7 @@ export function SeriesDayChips({ shifts, value, onChange }) {
       {[...shiftsByMonth].map(([month, monthShifts]) => (
         <View key={month}>
           {shiftsByMonth.size > 1 && <Text variant="caption">{formatDateTitle(month, 'month')}</Text>}
-          <ChipGrid columnCount={hasSharedDates ? 2 : dayColumnCount}>
+          <ChipGrid columnCount={hasSharedDates ? 2 : WORKDAYS_PER_WEEK}>
             {monthShifts.map((shift) => (
               <Chip
                 key={shift.id}
