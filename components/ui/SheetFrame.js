@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton.js';
 import { CENTERED_CONTENT_STYLE, CORNER_RADIUS, GUTTER, SPACE } from '../../lib/design/dimensions.js';
@@ -48,7 +48,7 @@ export function SheetFrame({
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const windowHeight = useWindowDimensions().height;
   const titleRef = useRef(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -57,7 +57,7 @@ export function SheetFrame({
   // The library's dynamic sizing would measure the scrolling content only.
   const topInset = insets.top + SPACE.xxl;
   const fullHeight = HANDLE_HEIGHT + contentHeight + footerHeight;
-  const height = Math.min(fullHeight, frame.height - topInset);
+  const height = Math.min(fullHeight, windowHeight - topInset);
   const snapPoints = useMemo(() => [height], [height]);
   const hasFooter = Boolean(actions || error);
   const footerBorderColor = height < fullHeight ? colors.border : colors.card;
