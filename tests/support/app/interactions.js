@@ -1,12 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { formatDate } from '../../../lib/format/dates.js';
+import { listRenderedControlViolations } from './controlAudit.js';
 
 let tapCount = 0;
 
-/** Waits for the control with `role` and accessible `name`, and taps it. */
+/** Waits for the control with `role` and accessible `name`, audits every rendered control, and taps it. */
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  expect(listRenderedControlViolations()).toEqual([]);
+  fireEvent.press(control);
   tapCount += 1;
 }
 
