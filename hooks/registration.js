@@ -20,6 +20,6 @@ export function useRegisterAccount() {
   return useWriteMutation({ write: registerAccount });
 }
 
-export function useResubmitAccount() {
-  return useWriteMutation({ write: resubmitAccount });
+export function useResubmitAccount(onSuccess) {
+  return useWriteMutation({ write: resubmitAccount, onSuccess });
 }

@@ -15,14 +15,15 @@ function getSettledStatus(error) {
 
 /**
  * The mutation behind every write. `write(firebase, { ...input, requestId })` is a `lib/api` function, and
- * `invalidates` lists the key prefixes of the fetched queries that it changes.
+ * `invalidates` lists the key prefixes of the fetched queries that it changes. Unlike the callbacks of `mutate`,
+ * `onSuccess` also runs after the component has unmounted.
  *
  * - It fails at once while offline.
  * - `mutate` with the input of the request in flight does nothing, so a second tap is harmless.
  * - `mutate` with the input that just failed reuses its `requestId`, so the server acts on it once. Input
  *   that the server skipped gets a new one, so that it is judged again.
  */
-export function useWriteMutation({ write, invalidates = [], mutationKey }) {
+export function useWriteMutation({ write, invalidates = [], mutationKey, onSuccess }) {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
   const lastRequestRef = useRef(null);
@@ -35,6 +36,7 @@ export function useWriteMutation({ write, invalidates = [], mutationKey }) {
       }
       return write(firebase, { ...input, requestId });
     },
+    onSuccess,
     // A request that timed out may have been applied, so a failure invalidates too.
     onSettled: (data, error, request) => {
       request.status = getSettledStatus(error);
