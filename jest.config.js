@@ -37,6 +37,6 @@ function createProject(platform) {
 export default {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 120_000,
-  maxWorkers: 3,
+  maxWorkers: 2,
   workerIdleMemoryLimit: '2GB',
 };

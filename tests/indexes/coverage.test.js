@@ -7,8 +7,9 @@ import indexConfig from '../../firestore.indexes.json' with { type: 'json' };
 import { removeDuplicates } from '../../functions/domain/arrays.js';
 import { listProjectIds } from '../support/testProjects.js';
 
-// The report does not tell an equality filter from an ascending order. These fields are never ordered by.
-const EQUALITY_FIELD_PATTERN = /Id$|^is[A-Z]|\.is[A-Z]|^(status|role|kind|notify|readAt)$/;
+// The report does not tell an equality filter from an ascending order. No query's order begins with these fields.
+const EQUALITY_FIELD_PATTERN =
+  /Id$|^is[A-Z]|\.is[A-Z]|^(status|role|kind|notify|start|year|usedBy|seriesSize|registerNumber|usesHomeLocation)$/;
 
 async function fetchUsedIndexes(projectId) {
   const origin = `http://127.0.0.1:${EMULATORS_BY_PROFILE.test.firestore.port}`;
@@ -22,9 +23,11 @@ async function fetchUsedIndexes(projectId) {
   }));
 }
 
-/** Firestore serves a query with only equality filters by merging single-field indexes. */
+/** A query with only equality filters, which the report lists alphabetically, needs single-field indexes only. */
 function needsCompositeIndex({ fields }) {
-  return fields.length > 1 && fields.at(-1).order && !EQUALITY_FIELD_PATTERN.test(fields.at(-1).fieldPath);
+  const fieldPaths = fields.filter((field) => field.order).map((field) => field.fieldPath);
+  const isAlphabetical = fieldPaths.join() === fieldPaths.toSorted().join();
+  return fields.length > 1 && !(isAlphabetical && EQUALITY_FIELD_PATTERN.test(fieldPaths.at(-1)));
 }
 
 /** The order of the fields before the last one is ignored, as it is for equality filters. */
