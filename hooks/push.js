@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../providers/ServicesProvider.js';
 import { queryKeys } from './queryKeys.js';
+import { refreshQueries } from './refreshQueries.js';
 
 async function fetchPushState(pushService) {
   const permission = await pushService.getPermission();
@@ -37,6 +38,6 @@ export function useRequestPush() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => pushService.register(),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.pushState() }),
+    onSettled: () => refreshQueries(queryClient, { queryKey: queryKeys.pushState() }),
   }).mutate;
 }

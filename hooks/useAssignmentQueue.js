@@ -5,6 +5,7 @@ import { generateId } from '../lib/api/requests.js';
 import { saveRosterEntry } from '../lib/api/rosterActions.js';
 import { useServices } from '../providers/ServicesProvider.js';
 import { queryKeys } from './queryKeys.js';
+import { refreshQueries } from './refreshQueries.js';
 import { ROSTER_DEPENDENT_KEYS } from './rosterEditor.js';
 
 const QUEUE_NAME = 'rosterAssignment';
@@ -26,7 +27,7 @@ export function useAssignmentQueue({ onError }) {
       ),
     );
     if (savedEntry.status === 'published') {
-      ROSTER_DEPENDENT_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+      ROSTER_DEPENDENT_KEYS.forEach((queryKey) => refreshQueries(queryClient, { queryKey }));
     }
   }
 

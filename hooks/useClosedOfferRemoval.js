@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { isAccessError } from '../lib/api/errors.js';
 import { queryKeys } from './queryKeys.js';
+import { refreshQueries } from './refreshQueries.js';
 
 const OFFER_LIST_KEYS = [queryKeys.search(), queryKeys.organisationOffer()];
 
@@ -14,7 +15,7 @@ export function useClosedOfferRemoval(shiftId, { data: shift, error }) {
   useEffect(() => {
     if (isClosed) {
       const predicate = ({ state }) => state.data?.pages?.some((page) => page.items.some(({ id }) => id === shiftId));
-      OFFER_LIST_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey, predicate }));
+      OFFER_LIST_KEYS.forEach((queryKey) => refreshQueries(queryClient, { queryKey, predicate }));
     }
   }, [isClosed, shiftId, queryClient]);
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useUnreadNotifications } from './inbox.js';
 import { queryKeys } from './queryKeys.js';
+import { refreshQueries } from './refreshQueries.js';
 
 /** Fetched lists that other people change, with a notification to say so. */
 const NOTIFIED_QUERY_KEYS = [
@@ -19,6 +20,6 @@ export function useNotificationRefresh() {
 
   useEffect(() => {
     const predicate = ({ state }) => state.data !== undefined && state.dataUpdatedAt < newestSentAt;
-    NOTIFIED_QUERY_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey, predicate }));
+    NOTIFIED_QUERY_KEYS.forEach((queryKey) => refreshQueries(queryClient, { queryKey, predicate }));
   }, [queryClient, newestSentAt]);
 }

@@ -5,6 +5,7 @@ import { ReasonError } from '../functions/domain/errors.js';
 import { SkippedItemsError } from '../lib/api/errors.js';
 import { generateId } from '../lib/api/requests.js';
 import { useServices } from '../providers/ServicesProvider.js';
+import { refreshQueries } from './refreshQueries.js';
 
 function getSettledStatus(error) {
   if (!error) {
@@ -40,7 +41,7 @@ export function useWriteMutation({ write, invalidates = [], mutationKey, onSucce
     // A request that timed out may have been applied, so a failure invalidates too.
     onSettled: (data, error, request) => {
       request.status = getSettledStatus(error);
-      invalidates.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+      invalidates.forEach((queryKey) => refreshQueries(queryClient, { queryKey }));
     },
   });
 

@@ -7,6 +7,7 @@ import { formatNotification } from '../../../functions/domain/notifications/form
 import { NOTIFICATION_KINDS } from '../../../functions/domain/notifications/kinds.js';
 import { useOpenNotification } from '../../../hooks/inbox.js';
 import { queryKeys } from '../../../hooks/queryKeys.js';
+import { refreshQueries } from '../../../hooks/refreshQueries.js';
 import { watchNotificationArrivals } from '../../../lib/api/inbox.js';
 import { useLanguage } from '../../../providers/LanguageProvider.js';
 import { useServices } from '../../../providers/ServicesProvider.js';
@@ -33,9 +34,9 @@ export function useNotificationToasts(navigationRef) {
     if (!NOTIFICATION_KINDS[notification.kind]) {
       return;
     }
-    queryClient.invalidateQueries({ queryKey: queryKeys.inbox('pages') });
+    refreshQueries(queryClient, { queryKey: queryKeys.inbox('pages') });
     if (NOTIFICATION_KINDS[notification.kind].category === 'alerts') {
-      queryClient.invalidateQueries({ queryKey: queryKeys.search() });
+      refreshQueries(queryClient, { queryKey: queryKeys.search() });
     }
     const isRecent = Date.now() - notification.sentAt < MAX_TOAST_AGE_MS;
     if (isRecent && !isThreadOnScreen(notification, navigationRef.getCurrentRoute())) {
