@@ -1,14 +1,26 @@
+import { useContext, useEffect, useRef } from 'react';
+
 import { CONTROL_HEIGHT, CORNER_RADIUS, SPACE } from '../../lib/design/dimensions.js';
 import { useAppearance } from '../../providers/AppearanceProvider.js';
 import { Column } from './Flex.js';
 import { Text } from './Text.js';
 import { useAnnouncement } from './useAnnouncement.js';
+import { FieldRevealContext } from './useFieldReveal.js';
 
 /** Puts a label above a control, and its error or hint below. `fills` takes an equal share of a row. */
 export function FieldFrame({ label, error, hint, fills, children }) {
+  const frameRef = useRef(null);
+  const revealField = useContext(FieldRevealContext);
   useAnnouncement(error);
+
+  useEffect(() => {
+    if (error) {
+      revealField?.(frameRef);
+    }
+  }, [error, revealField]);
+
   return (
-    <Column gap="xs" fills={fills}>
+    <Column ref={frameRef} collapsable={false} gap="xs" fills={fills}>
       {Boolean(label) && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error) && (

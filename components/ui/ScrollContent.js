@@ -3,16 +3,24 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CENTERED_CONTENT_STYLE, GUTTER, SPACE } from '../../lib/design/dimensions.js';
+import { FieldRevealContext, useFieldReveal } from './useFieldReveal.js';
 import { usePullToRefresh } from './usePullToRefresh.js';
 
 // Room between the caret and the keyboard for an `ActionBar` and the field's error line.
 const KEYBOARD_CLEARANCE = 128;
 
-/** A screen's scrolling content. It keeps the focused field above the keyboard; with `query` it pulls to refresh. */
+/**
+ * A screen's scrolling content. It keeps the focused field above the keyboard and brings a field's new error
+ * into view. With `query` it pulls to refresh.
+ */
 export function ScrollContent({ query, children, ...scrollProps }) {
   const insets = useSafeAreaInsets();
+  const { revealField, contentRef, scrollRef, trackOffset, trackHeight } = useFieldReveal();
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
+      onScroll={trackOffset}
+      onLayout={trackHeight}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
@@ -20,7 +28,9 @@ export function ScrollContent({ query, children, ...scrollProps }) {
       contentContainerStyle={styles.container}
       {...scrollProps}
     >
-      <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}>{children}</View>
+      <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}>
+        <FieldRevealContext value={revealField}>{children}</FieldRevealContext>
+      </View>
     </KeyboardAwareScrollView>
   );
 }

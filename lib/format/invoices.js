@@ -4,11 +4,15 @@ import { formatHours } from '../../functions/domain/hours.js';
 import { sumTotalHours } from '../../functions/domain/invoiceTotals.js';
 import { i18n } from '../i18n/index.js';
 import { formatDate, formatDateRange, formatDateTitle } from './dates.js';
+import { formatNumber } from './numbers.js';
 import { capitaliseText, formatList, joinDetails } from './text.js';
 
 /** `7,5 uur` or `0:50 uur`. Unlike `formatDuration` it never rounds, so the amount beside it can be checked. */
 export function formatInvoiceHours(hours) {
-  return i18n.t('format.hours', { count: hours, hours: formatHours(hours, i18n.language) });
+  const groupedText = formatHours(hours, i18n.language).replace(/\d+/, (wholeHours) =>
+    formatNumber(Number(wholeHours)),
+  );
+  return i18n.t('format.hours', { count: hours, hours: groupedText });
 }
 
 /** `Di 5 jan`, in any year: the invoice's period already names it. */
