@@ -3,8 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { backend } from '../support/app/backend.js';
 import { countTaps, pressButton, pressControl, pressTab, typeText } from '../support/app/interactions.js';
-import { setAirplaneMode } from '../support/app/network.js';
-import { renderApp } from '../support/app/renderApp.js';
+import { renderApp, restartOffline } from '../support/app/renderApp.js';
 
 function renderInvoicing({ coordinator, organisation }, queryString = '') {
   return renderApp({ user: coordinator, path: `organisations/${organisation.id}/invoicing${queryString}` });
@@ -66,8 +65,7 @@ describe('a member', () => {
     const invoice = await backend.createInvoice(setup, [{ hours: 50 / 60 }]);
     await renderApp({ user: setup.member, path: 'invoices' });
     await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain('totalCents'));
-    setAirplaneMode(true);
-    await renderApp({ path: 'invoices' });
+    await restartOffline('invoices');
 
     await pressButton(new RegExp(invoice.number));
 

@@ -6,15 +6,10 @@ import { cachePersister } from '../../lib/services/cachePersister.js';
 import { backend } from '../support/app/backend.js';
 import { pressButton } from '../support/app/interactions.js';
 import { runOnStalledNetwork, setAirplaneMode } from '../support/app/network.js';
-import { closeApp, renderApp } from '../support/app/renderApp.js';
+import { closeApp, renderApp, restartOffline } from '../support/app/renderApp.js';
 import { waitUntilErased, waitUntilStored } from '../support/app/storedCache.js';
 
 const NOTES = 'Parkeren kan achter de praktijk.';
-
-async function restartOffline(path) {
-  setAirplaneMode(true);
-  await renderApp({ path });
-}
 
 async function cachePostedShift() {
   const poster = await backend.createPoster();

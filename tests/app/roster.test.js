@@ -3,8 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { backend } from '../support/app/backend.js';
 import { pressButton, pressTab } from '../support/app/interactions.js';
-import { setAirplaneMode } from '../support/app/network.js';
-import { renderApp } from '../support/app/renderApp.js';
+import { renderApp, restartOffline } from '../support/app/renderApp.js';
 import { setPhoneClock } from '../support/app/phoneClock.js';
 
 const TODAY = backend.getRelativeDate(0);
@@ -32,8 +31,7 @@ test('after a restart in airplane mode, the roster shows from cache and cannot b
     expect(await AsyncStorage.getItem('queryCache')).toContain(`["roster","${organisation.id}","own"`),
   );
 
-  setAirplaneMode(true);
-  await renderApp({ path });
+  await restartOffline(path);
 
   expect(await screen.findByLabelText(`Uren ${entry.date.slice(0, 4)}: 6`)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ter overname aanbieden' })).toBeDisabled();

@@ -13,7 +13,9 @@ import { createFakePush } from '../../../dev/fakePush.js';
 import { TEST_PASSWORD } from '../../../dev/testLogins.js';
 import { signInUser } from '../../../lib/api/session.js';
 import { createAuthPersistence } from '../../../lib/services/authPersistence.js';
+import { cachePersister } from '../../../lib/services/cachePersister.js';
 import { backend } from './backend.js';
+import { setAirplaneMode } from './network.js';
 import { TestDateTimePicker } from './TestDateTimePicker.js';
 
 // Firestore logs every lost connection, which tests provoke on purpose.
@@ -55,6 +57,8 @@ export async function closeApp() {
 export async function renderApp({ user, path, services: serviceOverrides } = {}) {
   await closeApp();
   if (user) {
+    // This also cancels a throttled write of the previous app.
+    await cachePersister.removeClient();
     await AsyncStorage.clear();
   }
   firebase = createEmulatorFirebase({ profile: 'test', persistence: createAuthPersistence() });
@@ -72,6 +76,13 @@ export async function renderApp({ user, path, services: serviceOverrides } = {})
   mockLinking(path ? `dienstkring://${path}` : null);
   render(<App services={services} />);
   return services;
+}
+
+/** Closes the app, switches to airplane mode, and starts it again at `path`. */
+export async function restartOffline(path) {
+  await closeApp();
+  setAirplaneMode(true);
+  await renderApp({ path });
 }
 
 /** Opens a link while the app is running. */
