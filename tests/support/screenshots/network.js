@@ -73,10 +73,11 @@ export async function interceptNetwork(page) {
 
   return {
     /** Call before the app starts. `readFault` spares the session's own reads unless `faultsSession`. */
-    reset({ readFault, faultsSession, forwardsCallables }) {
+    async reset({ readFault, faultsSession, forwardsCallables }) {
       options = { readFault, faultsSession, forwardsCallables };
       heldReads = [];
       heldWrites = [];
+      await page.evaluate(() => (window.failsListeners = false));
     },
     /** `readFault` is pending, failed or denied. A listener meets it when it next connects. */
     async setReadFault(readFault) {

@@ -68,7 +68,7 @@ export async function createPreview(browser) {
     await network.setOnline(true);
     await network.setFailsWrites(true);
     await page.evaluate(() => window.stopApp());
-    network.reset(networkOptions);
+    await network.reset(networkOptions);
     await page.evaluate((target) => window.startApp(target), { userId, path });
   }
 
