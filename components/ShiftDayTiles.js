@@ -16,7 +16,12 @@ function getStylesByState({ colors, tones }) {
   const chosen = { textColor: colors.onSolid, backgroundColor: colors.chosen, borderColor: colors.chosen };
   return {
     chosen,
-    chosenPartial: { ...chosen, borderColor: colors.onSolid, borderStyle: 'dashed' },
+    chosenPartial: {
+      ...chosen,
+      backgroundColor: colors.chosenPartial,
+      borderColor: colors.onSolid,
+      borderStyle: 'dashed',
+    },
     available: tones.success,
     partial: { ...tones.warning, borderStyle: 'dashed' },
     unavailable: {

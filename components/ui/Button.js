@@ -51,7 +51,14 @@ export function Button({
       // `disabled={false}` would override `aria-disabled`.
       disabled={isDisabled || undefined}
       onPress={isLoading ? undefined : () => guard.onPress()}
-      style={[styles.button, { backgroundColor }, isPill && styles.pill, isLink && styles.link, fills && styles.fill]}
+      style={[
+        styles.button,
+        { backgroundColor },
+        isPill && styles.pill,
+        isLink && styles.link,
+        fills && styles.fill,
+        fills && isLoading && styles.loading,
+      ]}
     >
       {isLoading && <ActivityIndicator size="small" color={textColor} />}
       {!isLoading && icon && <Icon name={icon} size={isLink ? 16 : 18} color={textColor} />}
@@ -77,5 +84,7 @@ const styles = StyleSheet.create({
   },
   pill: { minHeight: MIN_TARGET_SIZE, borderRadius: CORNER_RADIUS.pill },
   link: { minHeight: MIN_TARGET_SIZE, gap: SPACE.xs, paddingHorizontal: 0, backgroundColor: 'transparent' },
+  // Gives the spinner the padding's width, so that the button's row does not wrap while saving.
+  loading: { paddingHorizontal: 2 },
   fill: { flexGrow: 1 },
 });

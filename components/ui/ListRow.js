@@ -26,6 +26,7 @@ export function ListRow({
   isChecked,
   onPress,
   requiresNetwork = false,
+  dimsOffline = true,
   ...touchableProps
 }) {
   const guard = useOnlineGuard(onPress, requiresNetwork);
@@ -60,7 +61,7 @@ export function ListRow({
           aria-checked={isChecked}
           aria-disabled={guard.isBlocked}
           onPress={() => guard.onPress()}
-          style={[styles.row, guard.isBlocked && styles.blocked]}
+          style={[styles.row, guard.isBlocked && dimsOffline && styles.blocked]}
           {...touchableProps}
         >
           {content}

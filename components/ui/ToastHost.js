@@ -23,7 +23,10 @@ function ToastCard({ isVisible, title, message, icon, tone, onPress }) {
 
   return (
     <View aria-hidden={!isVisible} style={styles.container}>
-      <Card onPress={handlePress} style={[styles.card, { boxShadow: `0 8px 24px -8px ${colors.backdrop}` }]}>
+      <Card
+        onPress={handlePress}
+        style={[styles.card, { backgroundColor: colors.raised, boxShadow: `0 8px 24px -8px ${colors.backdrop}` }]}
+      >
         <IconTile icon={icon} tone={tone} />
         <Column fills>
           <Text variant="strong">{title}</Text>

@@ -12,7 +12,12 @@ export function applyOpacity(hexColor, opacity) {
   );
 }
 
-const SCHEME_INDEPENDENT_COLORS = { unread: '#D92D20', chosen: '#15803D', onSolid: '#FFFFFF' };
+const SCHEME_INDEPENDENT_COLORS = {
+  unread: '#D92D20',
+  chosen: '#15803D',
+  chosenPartial: '#B45309',
+  onSolid: '#FFFFFF',
+};
 
 const LIGHT_PALETTE = {
   colors: {

@@ -105,7 +105,7 @@ test('marking everything as read clears the count on the bell', async () => {
   await renderApp({ user: locum });
   await pressButton('Meldingen, 1 nieuw');
 
-  await pressButton('Alles gelezen');
+  await pressButton('Als gelezen markeren');
   await screen.findByText('Je bent helemaal bij');
   await pressButton('Terug');
 

@@ -34,7 +34,7 @@ for (const [scheme, { colors, tones }] of Object.entries(PALETTES)) {
   });
 
   test(`text reaches 4.5:1 on an unread count and a chosen day in the ${scheme} scheme`, () => {
-    assert.deepEqual(listLowContrastPairs([colors.onSolid], [colors.unread, colors.chosen]), []);
+    assert.deepEqual(listLowContrastPairs([colors.onSolid], [colors.unread, colors.chosen, colors.chosenPartial]), []);
   });
 }
 

@@ -58,6 +58,7 @@ export function AvailabilityScreen({ route }) {
     <Screen header={<StackHeader overline={t('agenda.title')} title={t('availability.title')} />} query={query}>
       <DiscardGuard hasChanges={form.dirty && dates.length > 0} />
       <ScrollContent>
+        {!query.data && query.error && <InlineQueryState query={query} />}
         <FindabilityCard hasAvailableDays={availabilityDays.some((day) => day.status === 'available')} />
         <SegmentedControl options={statusOptions} {...form.bindField('status')} />
         {status === 'available' ? (
@@ -70,7 +71,7 @@ export function AvailabilityScreen({ route }) {
           initialMonth={initialMonth}
           getMarks={(date) => listAgendaMarks(t, { bookings, availabilityDays }, date)}
         />
-        {!query.data && <InlineQueryState query={query} rowCount={1} />}
+        {!query.data && !query.error && <InlineQueryState query={query} rowCount={1} />}
       </ScrollContent>
       <ActionBar error={save.error}>
         <SubmitButton

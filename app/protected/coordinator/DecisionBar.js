@@ -4,7 +4,7 @@ import { ActionBar, Button, SubmitButton } from '../../../components/ui/index.js
 export function DecisionBar({ approveLabel, onApprove, mutation, refusalProps }) {
   return (
     <ActionBar error={mutation.error}>
-      <Button isDisabled={mutation.isPending} requiresNetwork {...refusalProps} />
+      <Button isDisabled={mutation.isPending} requiresNetwork fills {...refusalProps} />
       <SubmitButton label={approveLabel} mutation={mutation} onPress={onApprove} />
     </ActionBar>
   );

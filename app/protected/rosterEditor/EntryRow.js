@@ -31,6 +31,7 @@ export const EntryRow = memo(function EntryRow({ entry, control, warning, showsD
 
   return (
     <ListRow
+      dimsOffline={false}
       leading={!isCompact && <IconTile {...SHIFT_TYPE_STYLES[entry.type]} />}
       title={title}
       detail={isVacantEntry(entry) ? vacancyText : detail}

@@ -38,7 +38,7 @@ export function MatchedShiftDetail({ shift, status, otherShifts }) {
   );
   const buttons = (
     <>
-      <ChatButton userId={shift.posterId} shiftId={shift.id} isPrimary={!isUpcoming} />
+      <ChatButton userId={shift.posterId} shiftId={shift.id} isPrimary={!isUpcoming} fills />
       {isUpcoming && (
         <Button
           label={t('addToCalendar.add')}
