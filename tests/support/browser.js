@@ -4,6 +4,8 @@ import { TEST_PASSWORD } from '../../dev/testLogins.js';
 
 /** Opens `path` in the browser preview and signs in there, after which the app continues to `path`. */
 export async function openAppAs(page, email, path) {
+  // On a machine with only a loopback interface, Chromium reports that it is offline.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: true, configurable: true }));
   await page.goto(`/${path}`);
   await page.getByLabel('E-mailadres').fill(email);
   await page.getByLabel('Wachtwoord', { exact: true }).fill(TEST_PASSWORD);

@@ -1,6 +1,7 @@
 // The phone's network under test. Only loopback is reachable, and a test can cut it, stall it or drop single calls.
 import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
+import { Agent } from 'node:http';
 import NodeXmlHttpRequest from 'xhr2';
 
 const LOOPBACK_ORIGIN = 'http://127.0.0.1:';
@@ -11,6 +12,9 @@ const connectionListeners = new Set();
 const faultsByFunctionName = new Map();
 let isConnected = true;
 let stallPromise = null;
+
+// The emulator closes idle connections. Reusing one fails, after which Firestore waits 5 to 15 s to reconnect.
+NodeXmlHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 function isReachable(url) {
   return isConnected && url.startsWith(LOOPBACK_ORIGIN);
