@@ -4,6 +4,8 @@ import { startEmulators } from './emulators.js';
 import { requirePrerequisites } from './prerequisites.js';
 
 const NODE_TEST = ['node', '--test', '--test-reporter=spec', '--test-concurrency=3'];
+// Babel and React allocate many short-lived objects, which a larger young generation collects more cheaply.
+const RUNNER_ENVIRONMENT = { NODE_OPTIONS: '--max-semi-space-size=64' };
 
 const SUITES = {
   domain: { command: [...NODE_TEST, 'tests/domain'], needsEmulators: false },
@@ -29,7 +31,7 @@ try {
     if (needsSeed) {
       await runCommand(['node', 'dev/seed/index.js', 'test']);
     }
-    await runCommand([...command, ...runnerArguments]);
+    await runCommand([...command, ...runnerArguments], RUNNER_ENVIRONMENT);
   }
 } catch (error) {
   reportFailure(error);

@@ -7,7 +7,7 @@ export const CONTROL_HEIGHT = 48;
 export const MIN_TARGET_SIZE = 44;
 /** Seven days and a week number fit at 44 points each only from a screen width of 390 points. */
 export const MIN_CALENDAR_CELL_WIDTH = 34;
-export const MAX_CONTENT_WIDTH = 640;
+const MAX_CONTENT_WIDTH = 640;
 
 /** Caps text scaling inside cells of a fixed size, such as calendar days and avatars. */
 export const FIXED_CELL_FONT_SCALE = 1.3;

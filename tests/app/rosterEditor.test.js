@@ -71,7 +71,7 @@ test('three taps in quick succession assign three entries', async () => {
   (await screen.findAllByRole('checkbox')).forEach((row) => fireEvent.press(row));
 
   await waitFor(async () => expect(await listEntryDates(setup, { userId: setup.member.id })).toEqual(dates));
-  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
+  await waitFor(() => expect(screen.getAllByRole('checkbox', { checked: true }).length).toBe(3));
 });
 
 test('an assignment that fails is reported and undone', async () => {

@@ -30,6 +30,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The first call to a function starts its emulator process, which takes seconds.
 configure({ asyncUtilTimeout: 25_000 });
 installNetwork();
+// React captures a stack for every element in development, and Jest raises its depth to 100.
+Error.stackTraceLimit = 15;
 
 const consoleMessages = [];
 

@@ -14,7 +14,7 @@ const BASE_SHEET_NAMES = [
 
 export const ROUTE_NAMES = findSourceMatches(['app'], /'(\w+)',\s*(?:component: )?\w+Screen\b/g);
 
-export const SHEET_NAMES = findSourceMatches(['app', 'components'], /function ([A-Z]\w*Sheet)\(/g).filter(
+const SHEET_NAMES = findSourceMatches(['app', 'components'], /function ([A-Z]\w*Sheet)\(/g).filter(
   (name) => !BASE_SHEET_NAMES.includes(name),
 );
 
