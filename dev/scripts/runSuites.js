@@ -10,7 +10,7 @@ const RUNNER_ENVIRONMENT = { NODE_OPTIONS: '--max-semi-space-size=64' };
 const SUITES = {
   domain: { command: [...NODE_TEST, 'tests/domain'], needsEmulators: false },
   backend: { command: [...NODE_TEST, 'tests/backend'] },
-  app: { command: ['jest', '--forceExit'] },
+  app: { command: ['jest'] },
   browser: { command: ['playwright', 'test', '--project=journeys'], needsChromium: true },
   screenshots: { command: ['playwright', 'test', '--project=screenshots'], needsChromium: true, needsSeed: true },
   indexes: { command: [...NODE_TEST, 'tests/indexes'] },
