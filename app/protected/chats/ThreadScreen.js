@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, QueryView, Screen, Skeleton, UnavailableView } from '../../../components/ui/index.js';
@@ -36,6 +37,15 @@ export function ThreadScreen({ route }) {
     thread: thread === null ? { ...opening, data: undefined } : threadQuery,
   });
   const contextShiftId = shiftId ?? thread?.shiftId;
+  const isListenerBehind = opening.isSuccess && !thread;
+  const resubscribe = threadQuery.refetch;
+
+  // The listener starts at the moment that the thread is created, so it is restarted if it has not seen that.
+  useEffect(() => {
+    if (isListenerBehind) {
+      resubscribe();
+    }
+  }, [isListenerBehind, resubscribe]);
 
   const header = (
     <>
