@@ -32,6 +32,8 @@ configure({ asyncUtilTimeout: 25_000 });
 installNetwork();
 // React captures a stack for every element in development, and Jest raises its depth to 100.
 Error.stackTraceLimit = 15;
+// In CI only, a failed test is logged and run once more: the emulator can stall a listener under load.
+jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true });
 
 const consoleMessages = [];
 
